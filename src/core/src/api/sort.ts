@@ -1,0 +1,19 @@
+import { z } from 'zod'
+import { LIMITS, rowSchemas } from '../model'
+
+const { kind, body, deadline } = rowSchemas.entries.shape
+
+export const sortRequestSchema = z.object({
+  transcript: body,
+  now: z.iso.datetime({ offset: true }).optional(),
+  timeZone: z.string().max(64).optional(),
+})
+
+export const sortReplySchema = z.object({
+  kind,
+  title: z.string(),
+  deadline: deadline.unwrap().optional(),
+  items: z.array(z.string()).max(LIMITS.items),
+})
+
+export type SortReply = z.infer<typeof sortReplySchema>

@@ -1,0 +1,6 @@
+export * from './defaults'
+export * from './levels'
+export * from './limits'
+export * from './rows'
+export * from './tags'
+export * from './user'

@@ -1,0 +1,2 @@
+export * from './sortTranscript'
+export type * from './types'

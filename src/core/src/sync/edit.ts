@@ -1,0 +1,25 @@
+import { type Rows, rowSchemas, type TableName } from '../model'
+import { type Editor, nextStamp, type Stamped } from './stamps'
+
+const UNSTAMPED = new Set(['id', 'remoteKey'])
+
+/**
+ * Applies a user's edit and stamps each field that it names. Any edit also
+ * stamps `deleted = false`, so the later of an edit and a delete wins.
+ * Throws if the result is not a valid row.
+ */
+export function applyEdit<T extends TableName>(
+  table: T,
+  current: Stamped<T> | undefined,
+  patch: Partial<Rows[T]>,
+  editor: Editor
+): Stamped<T> {
+  const changes = { deleted: false, ...patch }
+  const stamps = { ...current?.stamps }
+  const stamp = nextStamp(stamps, editor)
+  for (const field of Object.keys(changes)) {
+    if (!UNSTAMPED.has(field)) stamps[field] = stamp
+  }
+  const row = rowSchemas[table].parse({ ...current?.row, ...changes })
+  return { row: row as Rows[T], stamps }
+}

@@ -1,0 +1,4 @@
+export * from './day'
+export * from './deadline'
+export * from './timeOfDay'
+export * from './units'

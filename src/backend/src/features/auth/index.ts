@@ -1,0 +1,3 @@
+export * from './emailRoutes'
+export * from './sessionRoutes'
+export * from './sessions'

@@ -1,0 +1,28 @@
+import { ERROR_STATUS } from '@voice-do-diary/core/api'
+import { SECOND } from '@voice-do-diary/core/time'
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { Refusal } from './Refusal'
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error
+  if (error.validation) return new Refusal('invalid_request', error.message)
+  if (error.statusCode === 413)
+    return new Refusal('too_large', 'The request is too large')
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal('invalid_request', 'The request could not be read')
+  return new Refusal('server_error', 'Something went wrong on our side')
+}
+
+export function replyWithError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+) {
+  const { code, message, retryAfterMs } = asRefusal(error)
+  // PostgreSQL's messages quote the row, so only the error's name and code go out.
+  if (code === 'server_error')
+    request.log.error({ fault: error.name, code: error.code }, 'request failed')
+  if (retryAfterMs)
+    reply.header('Retry-After', Math.ceil(retryAfterMs / SECOND))
+  return reply.status(ERROR_STATUS[code]).send({ error: code, message })
+}

@@ -1,0 +1,3 @@
+export type * from './dependencies'
+export type * from './mailer'
+export type * from './stores'

@@ -1,0 +1,5 @@
+export * from './codec'
+export * from './database'
+export * from './insertRecording'
+export * from './liveQuery'
+export type { Transaction } from './transaction'

@@ -1,0 +1,1 @@
+export const focus = ['CREATE INDEX focusByStart ON focusSessions (startedAt)']

@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { EDGE, themedStyles } from '@/theme'
+import { ToastOutlet } from './ToastOutlet'
+
+interface Props extends PropsWithChildren {
+  header?: ReactNode
+  /** Docked under the thumb, and above the keyboard. */
+  footer?: ReactNode
+  /** Floats at the bottom right, with toasts beside it. */
+  floating?: ReactNode
+}
+
+/** How much room a list leaves at its end for the mic and a toast. */
+export const FLOATING_CLEARANCE = 140
+
+export function Screen({ header, footer, floating, children }: Props) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: Math.max(insets.top, 12),
+          marginBottom: aboveTabBar ? 0 : insets.bottom,
+        },
+      ]}
+    >
+      {header}
+      <View style={styles.body}>
+        {children}
+        <View style={styles.overlay}>
+          <ToastOutlet />
+          {floating}
+        </View>
+      </View>
+      {footer}
+    </KeyboardAvoidingView>
+  )
+}
+
+export function ScreenScroll({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const styles = useStyles()
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.scrolled, contentContainerStyle]}
+    />
+  )
+}
+
+/** A screen's main buttons, side by side. */
+export function ButtonBar({ children }: PropsWithChildren) {
+  return <View style={useStyles().bar}>{children}</View>
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  body: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: EDGE,
+    right: EDGE,
+    bottom: 12,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 12,
+    pointerEvents: 'box-none',
+  },
+  scrolled: { flexGrow: 1, paddingHorizontal: EDGE, paddingBottom: 76 },
+  bar: {
+    paddingHorizontal: EDGE,
+    paddingVertical: 12,
+    flexDirection: 'row',
+    gap: 12,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}))

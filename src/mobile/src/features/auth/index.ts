@@ -1,0 +1,6 @@
+export * from './accountStorage'
+export * from './CodeForm'
+export * from './EmailForm'
+export * from './openSession'
+export * from './signInStore'
+export * from './useSignInFailure'

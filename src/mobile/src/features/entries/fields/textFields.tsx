@@ -1,0 +1,46 @@
+import { LIMITS } from '@voice-do-diary/core/model'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { GrowingInput, type InputProps, LengthNote } from '@/components'
+
+type Props = Omit<InputProps, 'label'>
+
+export function TitleField(props: Props) {
+  const { t } = useTranslation()
+  return (
+    <View>
+      <GrowingInput
+        label={t('entries.title')}
+        placeholder={t('entries.title')}
+        variant="heading"
+        enterKeyHint="done"
+        blurOnSubmit
+        onSubmitEditing={Keyboard.dismiss}
+        style={styles.title}
+        {...props}
+      />
+      <LengthNote text={props.value} limit={LIMITS.title} />
+    </View>
+  )
+}
+
+export function BodyField(props: Props) {
+  const { t } = useTranslation()
+  return (
+    <View>
+      <GrowingInput
+        label={t('entries.details')}
+        placeholder={t('entries.addDetails')}
+        color="inkSoft"
+        style={styles.body}
+        {...props}
+      />
+      <LengthNote text={props.value} limit={LIMITS.body} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: 8 },
+  body: { paddingBottom: 8 },
+})

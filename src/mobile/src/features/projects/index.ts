@@ -1,0 +1,3 @@
+export * from './ProjectMark'
+export * from './ProjectSheet'
+export * from './useProjects'

@@ -1,0 +1,3 @@
+export * from './AudioPlayer'
+export * from './AudioLength'
+export { stopPlayback } from './usePlayback'

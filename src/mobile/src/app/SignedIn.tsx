@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { DatabaseContext, keepQueriesLive } from '@/db'
+import { type Session, SessionContext } from '@/features/auth'
+import { CaptureProvider } from '@/features/capture'
+import { SyncProvider } from '@/features/sync'
+import { Navigation } from './Navigation'
+import { createQueryClient } from './queryClient'
+import { SignedInStack } from './stacks'
+import { Upkeep } from './Upkeep'
+
+/** Everything here, caches included, lasts as long as one account is open. */
+export function SignedIn({ session }: { session: Session }) {
+  const [queryClient] = useState(createQueryClient)
+  useEffect(
+    () => keepQueriesLive(session.database, queryClient),
+    [session, queryClient]
+  )
+  return (
+    <SessionContext value={session}>
+      <DatabaseContext value={session.database}>
+        <QueryClientProvider client={queryClient}>
+          <SyncProvider>
+            <Navigation>
+              <CaptureProvider mayRecord={() => true}>
+                <SignedInStack />
+              </CaptureProvider>
+              <Upkeep />
+            </Navigation>
+          </SyncProvider>
+        </QueryClientProvider>
+      </DatabaseContext>
+    </SessionContext>
+  )
+}

@@ -1,0 +1,8 @@
+export * from './CaptureArea'
+export * from './CaptureProvider'
+export { useCapture } from './context'
+export * from './home/CaptureDock'
+export * from './home/CaptureNotices'
+export * from './home/RecentEntries'
+export * from './home/UnfinishedDrafts'
+export * from './MicButton'

@@ -1,0 +1,4 @@
+export * from './draft'
+export * from './draftStore'
+export * from './saveDraft'
+export * from './sortDraft'

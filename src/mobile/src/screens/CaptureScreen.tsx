@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { IconButton, Screen, ScreenScroll } from '@/components'
+import {
+  CaptureDock,
+  CaptureNotices,
+  RecentEntries,
+  UnfinishedDrafts,
+} from '@/features/capture'
+import { TabHeader } from './TabHeader'
+
+export function CaptureScreen() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const settings = (
+    <IconButton
+      icon="settings"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  )
+  return (
+    <Screen
+      header={<TabHeader tab="Capture" last={settings} />}
+      footer={<CaptureDock />}
+    >
+      <ScreenScroll tabIndex={0}>
+        <CaptureNotices />
+        <UnfinishedDrafts />
+        <RecentEntries />
+      </ScreenScroll>
+    </Screen>
+  )
+}

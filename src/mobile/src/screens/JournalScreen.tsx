@@ -1,0 +1,6 @@
+import { Screen } from '@/components'
+import { TabHeader } from './TabHeader'
+
+export function JournalScreen() {
+  return <Screen header={<TabHeader tab="Journal" />} />
+}

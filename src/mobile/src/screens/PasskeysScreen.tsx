@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components'
+
+export function PasskeysScreen() {
+  return <Screen header={<StackHeader />} />
+}

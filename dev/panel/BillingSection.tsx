@@ -1,0 +1,5 @@
+import type { Preview } from '../preview/createPreview'
+
+export function BillingSection(_props: { preview: Preview }) {
+  return null
+}

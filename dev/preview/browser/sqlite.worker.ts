@@ -1,0 +1,21 @@
+import loadSqlite from '@sqlite.org/sqlite-wasm'
+import { expose } from 'comlink'
+import { createSqlHost } from '../../standIns/sqlHost'
+
+// Silences a warning about a storage driver that is not the one in use.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn() {} } })
+
+const pool = loadSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs({}))
+
+expose(
+  createSqlHost({
+    async open(name) {
+      const files = await pool
+      // Room for this database and its journal.
+      await files.reserveMinimumCapacity(files.getFileCount() + 2)
+      return new files.OpfsSAHPoolDb(`/${name}`)
+    },
+    close: (database) => database.close(),
+    remove: async (name) => void (await pool).unlink(`/${name}`),
+  })
+)

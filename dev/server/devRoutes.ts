@@ -1,0 +1,30 @@
+import { DAY } from '@voice-do-diary/core/time'
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import { z } from 'zod'
+import { startSession } from '../../src/backend/src/features/auth'
+import type { Dependencies } from '../../src/backend/src/ports'
+import type { ReceivedMail } from './mailbox'
+
+const loginSchema = z.object({ email: z.email(), premium: z.boolean() })
+
+export const devRoutes: FastifyPluginAsyncZod<{
+  dependencies: Dependencies
+  mails: ReceivedMail[]
+}> = async (app, { dependencies, mails }) => {
+  const { stores, now } = dependencies
+
+  app.get('/dev/mailbox', async () => mails)
+
+  app.post(
+    '/dev/login',
+    { schema: { body: loginSchema } },
+    async ({ body }) => {
+      const user = await stores.users.findOrCreate(body.email, now())
+      const premium = { isPremium: true, premiumExpiresAt: now() + 365 * DAY }
+      return startSession(
+        dependencies,
+        body.premium ? await stores.users.setPremium(user.id, premium) : user
+      )
+    }
+  )
+}

@@ -1,12 +1,17 @@
 import { z } from 'zod'
 import { LIMITS, rowSchemas } from '../model'
+import { isTimeZone } from '../sorting/deadline/wallClock'
 
 const { kind, body, deadline } = rowSchemas.entries.shape
 
 export const sortRequestSchema = z.object({
   transcript: body,
   now: z.iso.datetime({ offset: true }).optional(),
-  timeZone: z.string().max(64).optional(),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(isTimeZone, 'Expected a time zone such as Europe/Paris')
+    .optional(),
 })
 
 export const sortReplySchema = z.object({

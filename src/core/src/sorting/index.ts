@@ -1,2 +1,3 @@
+export * from './deadline/wallClock'
 export * from './sortTranscript'
 export type * from './types'

@@ -1,0 +1,2 @@
+export * from './smartSort'
+export * from './sortRoutes'

@@ -6,6 +6,8 @@ export interface Words {
   guess: string
 }
 
+type ResultType = 'partial' | 'segment'
+
 export const NO_WORDS: Words = { segments: [], guess: '' }
 
 const wordsIn = (text: string) =>
@@ -13,9 +15,12 @@ const wordsIn = (text: string) =>
     .split(/[\s.,!?;:]+/)
     .filter(Boolean)
 
-function continues(text: string, earlier: string): boolean {
+function continues(type: ResultType, text: string, earlier: string): boolean {
   const words = wordsIn(text)
-  return wordsIn(earlier).every((word, index) => words[index] === word)
+  const before = wordsIn(earlier)
+  // One word alone is more likely the start of something new.
+  if (type === 'partial' && words.length === 1) return false
+  return before.every((word, index) => words[index] === word)
 }
 
 /** After a pause some recognisers start afresh and do not say so. */
@@ -26,9 +31,9 @@ function startsAfresh(text: string, guess: string): boolean {
   const turnedIntoDigits = /\d/.test(text) && before.length <= 4
   return (
     !turnedIntoDigits &&
-    before.length >= 2 &&
-    now.length <= before.length / 2 &&
-    text.length <= guess.length * 0.6
+    guess.length > 5 &&
+    now.length <= Math.ceil(before.length / 2) &&
+    text.length <= guess.length / 2
   )
 }
 
@@ -36,18 +41,14 @@ export function settleGuess({ segments, guess }: Words): Words {
   return { segments: guess ? [...segments, guess] : segments, guess: '' }
 }
 
-export function hear(
-  words: Words,
-  type: 'partial' | 'segment',
-  heard: string
-): Words {
+export function hear(words: Words, type: ResultType, heard: string): Words {
   const text = singleLine(heard)
   if (!text) return words
   let { segments } = words
   const last = segments.at(-1)
   if (startsAfresh(text, words.guess)) segments = settleGuess(words).segments
   // Some recognisers repeat a segment as their final result, or carry on from it.
-  else if (!words.guess && last && continues(text, last))
+  else if (!words.guess && last && continues(type, text, last))
     segments = segments.slice(0, -1)
   const next = { segments, guess: text }
   return type === 'segment' ? settleGuess(next) : next

@@ -47,6 +47,18 @@ export function phoneOn(page) {
       await page.goto('/')
       await phone.mic.waitFor()
     },
+    /** Runs SQL on the open account's database, behind the app's back. */
+    sql: (sql, params = []) =>
+      page.evaluate(
+        (statement) => {
+          const { user } = JSON.parse(localStorage['secrets.signIn'])
+          return window.preview.sqlHost.query(
+            `account-${user.id}.db`,
+            ...statement
+          )
+        },
+        [sql, params]
+      ),
     /** Holds a mic and lets go, which opens Review. */
     async say(
       heard,

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 import { DatabaseContext, keepQueriesLive } from '@/db'
 import { type Session, SessionContext } from '@/features/auth'
 import { CaptureProvider } from '@/features/capture'
+import { SubscriptionProvider, useSubscription } from '@/features/premium'
 import { SyncProvider } from '@/features/sync'
 import { Navigation } from './Navigation'
 import { createQueryClient } from './queryClient'
@@ -21,15 +22,24 @@ export function SignedIn({ session }: { session: Session }) {
       <DatabaseContext value={session.database}>
         <QueryClientProvider client={queryClient}>
           <SyncProvider>
-            <Navigation>
-              <CaptureProvider mayRecord={() => true}>
-                <SignedInStack />
-              </CaptureProvider>
-              <Upkeep />
-            </Navigation>
+            <SubscriptionProvider>
+              <Screens />
+            </SubscriptionProvider>
           </SyncProvider>
         </QueryClientProvider>
       </DatabaseContext>
     </SessionContext>
+  )
+}
+
+function Screens() {
+  const { mayRecord } = useSubscription()
+  return (
+    <Navigation>
+      <CaptureProvider mayRecord={mayRecord}>
+        <SignedInStack />
+      </CaptureProvider>
+      <Upkeep />
+    </Navigation>
   )
 }

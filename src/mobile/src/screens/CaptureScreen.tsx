@@ -7,6 +7,7 @@ import {
   RecentEntries,
   UnfinishedDrafts,
 } from '@/features/capture'
+import { RecordingsLeft } from '@/features/premium'
 import { TabHeader } from './TabHeader'
 
 export function CaptureScreen() {
@@ -22,7 +23,11 @@ export function CaptureScreen() {
   return (
     <Screen
       header={<TabHeader tab="Capture" last={settings} />}
-      footer={<CaptureDock />}
+      footer={
+        <CaptureDock>
+          <RecordingsLeft />
+        </CaptureDock>
+      }
     >
       <ScreenScroll tabIndex={0}>
         <CaptureNotices />

@@ -5,4 +5,13 @@ export const audio = [
     localPath TEXT NOT NULL,
     uploadState TEXT NOT NULL DEFAULT 'local'
   )`,
+  'CREATE INDEX audioByUploadState ON audioFiles (uploadState, recordingId)',
+  'CREATE INDEX recordingsByTime ON recordings (createdAt)',
+  // A server restored from a backup may have lost audio that this phone still has.
+  `CREATE TRIGGER backUpAgain AFTER INSERT ON recordings
+   WHEN NEW.remoteKey IS NULL AND NEW.dirty = 0 AND NEW.deleted = 0
+   BEGIN
+     UPDATE audioFiles SET uploadState = 'local'
+     WHERE recordingId = NEW.id AND uploadState = 'uploaded';
+   END`,
 ]

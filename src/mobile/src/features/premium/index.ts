@@ -1,0 +1,5 @@
+export * from './Paywall'
+export * from './PlanCard'
+export * from './RecordingsLeft'
+export * from './RestoreRow'
+export { SubscriptionProvider, useSubscription } from './SubscriptionProvider'

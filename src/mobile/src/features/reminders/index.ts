@@ -1,1 +1,6 @@
-export function useReminderUpkeep() {}
+export * from './keepScheduled'
+export * from './NotificationBanner'
+export * from './NotificationsRow'
+export type { NotificationSource, PlannedNotification } from './reconcile'
+export * from './ReminderNotice'
+export * from './useReminderUpkeep'

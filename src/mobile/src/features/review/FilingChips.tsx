@@ -9,6 +9,7 @@ import {
   ProjectSheet,
   useProjects,
 } from '@/features/projects'
+import { ReminderNotice } from '@/features/reminders'
 import { useFormat } from '@/i18n'
 
 const FLAGS = [
@@ -91,6 +92,12 @@ export function FilingChips({ form, repeats, onChange }: Props) {
         <Text variant="meta" color="inkSoft">
           {t('review.noRepeat')}
         </Text>
+      )}
+      {isTask && (
+        <ReminderNotice
+          deadline={form.deadline}
+          reminderOffsetMin={form.reminderOffsetMin}
+        />
       )}
       {sheet === 'deadline' && (
         <DeadlineSheet

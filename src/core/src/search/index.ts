@@ -1,0 +1,3 @@
+export * from './marks'
+export * from './preview'
+export { MAX_QUERY, searchableWords, searchTerms } from './words'

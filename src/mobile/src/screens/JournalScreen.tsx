@@ -1,6 +1,49 @@
-import { Screen } from '@/components'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton, Screen } from '@/components'
+import { FloatingCapture } from '@/features/capture'
+import {
+  DiaryList,
+  DreamList,
+  type JournalKind,
+  JournalSegment,
+  useFoldingSearch,
+} from '@/features/journal'
+import { SearchField } from '@/features/search'
 import { TabHeader } from './TabHeader'
 
 export function JournalScreen() {
-  return <Screen header={<TabHeader tab="Journal" />} />
+  const { t } = useTranslation()
+  const [kind, setKind] = useState<JournalKind>('diary')
+  const [query, setQuery] = useFoldingSearch()
+  const searching = query !== null
+  const List = kind === 'diary' ? DiaryList : DreamList
+  return (
+    <Screen
+      header={
+        <TabHeader tab="Journal">
+          <IconButton
+            icon={searching ? 'search-x' : 'search'}
+            color={searching ? 'brand' : undefined}
+            label={t(searching ? 'search.close' : 'journal.search')}
+            onPress={() => setQuery(searching ? null : '')}
+          />
+        </TabHeader>
+      }
+      floating={<FloatingCapture target={{ as: kind }} />}
+    >
+      {searching ? (
+        <SearchField
+          autoFocus
+          label={t('journal.search')}
+          value={query}
+          onChange={setQuery}
+          onClose={() => setQuery(null)}
+        />
+      ) : (
+        <JournalSegment value={kind} onChange={setKind} />
+      )}
+      <List query={query ?? ''} />
+    </Screen>
+  )
 }

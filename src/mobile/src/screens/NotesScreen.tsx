@@ -1,6 +1,25 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components'
+import { FloatingCapture } from '@/features/capture'
+import { NoteList } from '@/features/notes'
+import { SearchField } from '@/features/search'
 import { TabHeader } from './TabHeader'
 
 export function NotesScreen() {
-  return <Screen header={<TabHeader tab="Notes" />} />
+  const { t } = useTranslation()
+  const [query, setQuery] = useState('')
+  return (
+    <Screen
+      header={<TabHeader tab="Notes" />}
+      floating={<FloatingCapture target={{ as: 'note' }} />}
+    >
+      <SearchField
+        label={t('notes.search')}
+        value={query}
+        onChange={setQuery}
+      />
+      <NoteList query={query} />
+    </Screen>
+  )
 }

@@ -5,17 +5,12 @@ export interface TagCount {
   count: number
 }
 
-async function readDreamTags(database: Database): Promise<TagCount[]> {
-  const sets = await database.query<{ tags: string; count: number }>(
-    "SELECT tags, count(*) AS count FROM entries WHERE deleted = 0 AND kind = 'dream' GROUP BY tags"
-  )
-  const counts = new Map<string, number>()
-  for (const { tags, count } of sets) {
-    for (const tag of JSON.parse(tags) as string[])
-      counts.set(tag, count + (counts.get(tag) ?? 0))
-  }
-  return Array.from(counts, ([tag, count]) => ({ tag, count })).sort(
-    (a, b) => b.count - a.count
+const NONE: TagCount[] = []
+
+/** The search index keeps these counts, so no dream has to be read. */
+export function readDreamTags(database: Database): Promise<TagCount[]> {
+  return database.query<TagCount>(
+    'SELECT tag, count FROM dreamTagCounts ORDER BY count DESC, folded'
   )
 }
 
@@ -24,8 +19,8 @@ export function useDreamTags(): TagCount[] {
   return (
     useLiveQuery({
       key: ['dreamTags'],
-      tables: ['entries'],
+      tables: ['dreamTags'],
       read: readDreamTags,
-    }) ?? []
+    }) ?? NONE
   )
 }

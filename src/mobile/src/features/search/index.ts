@@ -1,1 +1,4 @@
-export function useSearchUpkeep() {}
+export * from './list/SearchableList'
+export type { ListItem } from './list/listItems'
+export * from './SearchField'
+export * from './useSearchUpkeep'

@@ -1,0 +1,5 @@
+export * from './DiaryList'
+export * from './DreamList'
+export * from './JournalSegment'
+export type { JournalKind } from './journalPages'
+export * from './useFoldingSearch'

@@ -2,10 +2,11 @@ import { LIMITS } from '@voice-do-diary/core/model'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { GrowingInput, type InputProps, LengthNote } from '@/components'
+import { TOUCH } from '@/theme'
 
 type Props = Omit<InputProps, 'label'>
 
-export function TitleField(props: Props) {
+export function TitleField({ style, ...props }: Props) {
   const { t } = useTranslation()
   return (
     <View>
@@ -16,7 +17,7 @@ export function TitleField(props: Props) {
         enterKeyHint="done"
         blurOnSubmit
         onSubmitEditing={Keyboard.dismiss}
-        style={styles.title}
+        style={[styles.title, style]}
         {...props}
       />
       <LengthNote text={props.value} limit={LIMITS.title} />
@@ -24,7 +25,7 @@ export function TitleField(props: Props) {
   )
 }
 
-export function BodyField(props: Props) {
+export function BodyField({ style, ...props }: Props) {
   const { t } = useTranslation()
   return (
     <View>
@@ -32,7 +33,7 @@ export function BodyField(props: Props) {
         label={t('entries.details')}
         placeholder={t('entries.addDetails')}
         color="inkSoft"
-        style={styles.body}
+        style={[styles.body, style]}
         {...props}
       />
       <LengthNote text={props.value} limit={LIMITS.body} />
@@ -42,5 +43,5 @@ export function BodyField(props: Props) {
 
 const styles = StyleSheet.create({
   title: { paddingVertical: 8 },
-  body: { paddingBottom: 8 },
+  body: { minHeight: TOUCH, paddingBottom: 12 },
 })

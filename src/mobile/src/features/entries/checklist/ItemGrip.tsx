@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler'
+import { scheduleOnRN } from 'react-native-worklets'
+import { Icon } from '@/components'
+import { radius, TOUCH } from '@/theme'
+import type { ItemDrag } from './useItemDrag'
+
+const STEPS: Record<string, number> = {
+  up: -1,
+  ArrowUp: -1,
+  down: 1,
+  ArrowDown: 1,
+}
+
+interface Props {
+  id: string
+  name: string
+  drag: ItemDrag
+  onStep: (step: number) => void
+  onPress: () => void
+}
+
+/** Drags its item. Arrow keys and screen-reader actions move it a step. */
+export function ItemGrip({ id, name, drag, onStep, onPress }: Props) {
+  const { t } = useTranslation()
+  const { pointer, lift, release } = drag
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      minDistance: 3,
+      onBegin({ absoluteY }) {
+        'worklet'
+        pointer.set({ travel: 0, y: absoluteY })
+      },
+      onActivate() {
+        'worklet'
+        scheduleOnRN(lift, id)
+      },
+      onUpdate({ absoluteY }) {
+        'worklet'
+        const { travel, y } = pointer.get()
+        pointer.set({ travel: travel + absoluteY - y, y: absoluteY })
+      },
+      onDeactivate({ canceled }) {
+        'worklet'
+        scheduleOnRN(release, canceled)
+      },
+    }),
+    useTapGesture({
+      onActivate() {
+        'worklet'
+        scheduleOnRN(onPress)
+      },
+    })
+  )
+  const keyboard = {
+    // A click that no pointer made has no count.
+    onClick: ({ detail }: { detail?: number }) => !detail && onPress(),
+    onKeyDown(event: { key: string; preventDefault(): void }) {
+      const step = STEPS[event.key]
+      if (!step) return
+      event.preventDefault()
+      onStep(step)
+    },
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        focusable
+        role="button"
+        aria-label={t('entries.moveItem', { item: name })}
+        accessibilityActions={[
+          { name: 'activate' },
+          { name: 'up', label: t('entries.moves.up') },
+          { name: 'down', label: t('entries.moves.down') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const step = STEPS[nativeEvent.actionName]
+          if (step) onStep(step)
+          else onPress()
+        }}
+        {...keyboard}
+        style={styles.grip}
+      >
+        <Icon name="grip-vertical" size={18} />
+      </View>
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  grip: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+})

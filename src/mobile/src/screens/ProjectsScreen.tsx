@@ -1,5 +1,5 @@
-import { Screen, StackHeader } from '@/components'
+import { Projects } from '@/features/projects'
 
 export function ProjectsScreen() {
-  return <Screen header={<StackHeader />} />
+  return <Projects />
 }

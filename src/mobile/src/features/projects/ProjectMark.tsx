@@ -20,6 +20,17 @@ export function toneOfProject({ color }: Pick<Project, 'color'>): Tone {
   )
 }
 
+/** The colour to offer for a new project. */
+export function leastUsedColor(projects: Project[]): string {
+  const uses = (tone: Tone) =>
+    projects.filter((project) => toneOfProject(project) === tone).length
+  return lightColors[
+    PROJECT_TONES.reduce((best, tone) =>
+      uses(tone) < uses(best) ? tone : best
+    )
+  ]
+}
+
 export function ProjectMark({
   project,
   size = 16,

@@ -1,3 +1,4 @@
 export * from './ProjectMark'
+export * from './Projects'
 export * from './ProjectSheet'
 export * from './useProjects'

@@ -1,5 +1,6 @@
-import { Screen, StackHeader } from '@/components'
+import { EntryDetail } from '@/features/detail'
+import type { RouteProps } from '@/navigation'
 
-export function EntryScreen() {
-  return <Screen header={<StackHeader />} />
+export function EntryScreen({ route: { params } }: RouteProps<'Entry'>) {
+  return <EntryDetail key={params.id} id={params.id} />
 }

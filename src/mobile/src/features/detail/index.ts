@@ -1,1 +1,2 @@
-export function useDeletedAudioUpkeep() {}
+export * from './EntryDetail'
+export * from './upkeep'

@@ -1,3 +1,5 @@
 export * from './AudioPlayer'
 export * from './AudioLength'
+export { EntryAudio } from './RecordingPlayer'
 export { stopPlayback } from './usePlayback'
+export * from './VoiceMemos'

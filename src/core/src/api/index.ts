@@ -1,3 +1,6 @@
+export * from './account'
 export * from './auth'
 export * from './errors'
+export * from './passkeys'
 export * from './sort'
+export * from './sync'

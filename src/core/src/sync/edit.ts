@@ -1,7 +1,14 @@
 import { type Rows, rowSchemas, type TableName } from '../model'
+import { withSeenBody } from './bodyHistory'
 import { type Editor, nextStamp, type Stamped } from './stamps'
 
-const UNSTAMPED = new Set(['id', 'remoteKey'])
+export function isStampedField(table: TableName, field: string): boolean {
+  return (
+    field !== 'id' &&
+    field !== 'remoteKey' &&
+    Object.hasOwn(rowSchemas[table].shape, field)
+  )
+}
 
 /**
  * Applies a user's edit and stamps each field that it names. Any edit also
@@ -18,8 +25,11 @@ export function applyEdit<T extends TableName>(
   const stamps = { ...current?.stamps }
   const stamp = nextStamp(stamps, editor)
   for (const field of Object.keys(changes)) {
-    if (!UNSTAMPED.has(field)) stamps[field] = stamp
+    if (isStampedField(table, field)) stamps[field] = stamp
   }
   const row = rowSchemas[table].parse({ ...current?.row, ...changes })
-  return { row: row as Rows[T], stamps }
+  return {
+    row: row as Rows[T],
+    stamps: withSeenBody(stamps, current?.stamps.body),
+  }
 }

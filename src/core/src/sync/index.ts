@@ -1,2 +1,5 @@
+export * from './change'
+export * from './deletion'
 export * from './edit'
+export * from './merge'
 export * from './stamps'

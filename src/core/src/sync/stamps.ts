@@ -21,8 +21,23 @@ export interface Editor {
 
 const TIME_DIGITS = 9
 
+export const STAMP_PATTERN = /^[0-9a-z]{9}\.[\w-]{1,36}$/
+
 export function stampTime(stamp: Stamp): number {
   return parseInt(stamp.slice(0, TIME_DIGITS), 36)
+}
+
+export function stampDevice(stamp: Stamp): string {
+  return stamp.slice(TIME_DIGITS + 1)
+}
+
+export function isLater(stamp: Stamp = '', than: Stamp = ''): boolean {
+  return stamp > than
+}
+
+/** Edits as the device that made a stamp, at the moment it did. */
+export function editorOf(stamp: Stamp): Editor {
+  return { deviceId: stampDevice(stamp), now: () => stampTime(stamp) }
 }
 
 export function updatedAt(stamps: Stamps): number {

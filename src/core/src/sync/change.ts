@@ -1,0 +1,77 @@
+import { z } from 'zod'
+import {
+  INBOX_ID,
+  type Rows,
+  rowSchemas,
+  SETTINGS_ID,
+  TABLE_NAMES,
+  type TableName,
+} from '../model'
+import { BODY_HISTORY_PREFIX } from './bodyHistory'
+import { isStampedField } from './edit'
+import { STAMP_PATTERN, type Stamped, type Stamps } from './stamps'
+
+export type RowChange = {
+  [T in TableName]: { table: T; id: string; row: Rows[T]; stamps: Stamps }
+}[TableName]
+
+/** What is left of a purged row. */
+export interface Marker {
+  table: TableName
+  id: string
+  row: null
+  stamps: Stamps
+}
+
+export type Change = RowChange | Marker
+
+/** Rows that belong to an entry, and live and die with it. */
+export const CHILD_TABLES = ['checklistItems', 'recordings'] as const
+
+export function changeOf<T extends TableName>(
+  table: T,
+  { row, stamps }: Stamped<T>
+): RowChange {
+  return { table, id: row.id, row, stamps } as RowChange
+}
+
+export function parentId({ table, row }: RowChange): string | null {
+  return table === 'checklistItems' || table === 'recordings'
+    ? row.entryId
+    : null
+}
+
+const MAX_STAMPS = 200
+
+const envelopeSchema = z.object({
+  table: z.enum(TABLE_NAMES),
+  row: z.custom<object>((row) => typeof row === 'object'),
+  stamps: z.record(z.string().max(64), z.string().regex(STAMP_PATTERN)),
+})
+
+/** There is one Inbox and one row of settings, and neither can be deleted. */
+function keepsFixedRows({ table, id, row }: RowChange): boolean {
+  if (table === 'settings') return id === SETTINGS_ID && !row.deleted
+  if (table !== 'projects') return true
+  return id === INBOX_ID ? row.isInbox && !row.deleted : !row.isInbox
+}
+
+/** Checks and cleans a pushed row. Null if it is not valid. */
+export function readChange(pushed: unknown): RowChange | null {
+  const envelope = envelopeSchema.safeParse(pushed).data
+  if (!envelope) return null
+  const { table, stamps } = envelope
+  const row = rowSchemas[table].safeParse({
+    ...envelope.row,
+    remoteKey: null,
+  }).data
+  const keys = Object.keys(stamps)
+  if (!row || row.id !== row.id.toLowerCase() || keys.length > MAX_STAMPS)
+    return null
+
+  const change = changeOf(table, { row, stamps })
+  const knowsStamps = keys.every(
+    (key) => isStampedField(table, key) || key.startsWith(BODY_HISTORY_PREFIX)
+  )
+  return knowsStamps && keepsFixedRows(change) ? change : null
+}

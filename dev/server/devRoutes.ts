@@ -2,6 +2,8 @@ import { DAY } from '@voice-do-diary/core/time'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { startSession } from '../../src/backend/src/features/auth'
+import { removeQueuedFile } from '../../src/backend/src/features/media'
+import { tidyAccount, UNDO_GRACE } from '../../src/backend/src/features/sync'
 import type { Dependencies } from '../../src/backend/src/ports'
 import type { ReceivedMail } from './mailbox'
 
@@ -14,6 +16,20 @@ export const devRoutes: FastifyPluginAsyncZod<{
   const { stores, now } = dependencies
 
   app.get('/dev/mailbox', async () => mails)
+
+  // Finishes an account's deletes now, as upkeep would once Undo is past.
+  app.post(
+    '/dev/finish-deletes',
+    { schema: { body: loginSchema.pick({ email: true }) } },
+    async ({ body, log }, reply) => {
+      const user = await stores.users.findByEmail(body.email)
+      const later = now() + UNDO_GRACE
+      if (user) await tidyAccount(stores, user.id, later)
+      for (const name of await stores.removals.due(later))
+        await removeQueuedFile(dependencies, name, log)
+      return reply.status(204).send()
+    }
+  )
 
   app.post(
     '/dev/login',

@@ -20,8 +20,13 @@ export async function freePort() {
 export async function startStack() {
   const port = await freePort()
   const database = await createThrowawayDatabase()
-  const server = await startDevServer({ databaseUrl: database.url })
   const folder = await mkdtemp(join(tmpdir(), 'voice-do-diary-'))
+  const url = `http://localhost:${port}`
+  const storage = {
+    databaseUrl: database.url,
+    mediaFolder: join(folder, 'media'),
+  }
+  const server = await startDevServer({ storage, previewUrl: url })
   const config = mergeConfig(
     previewConfig({ serverUrl: server.url, port, production: true }),
     {
@@ -42,10 +47,5 @@ export async function startStack() {
     await stop()
     throw error
   }
-  return {
-    url: `http://localhost:${port}`,
-    serverUrl: server.url,
-    databaseUrl: database.url,
-    stop,
-  }
+  return { url, serverUrl: server.url, ...storage, stop }
 }

@@ -1,23 +1,35 @@
+import { SECOND } from '@voice-do-diary/core/time'
+import { once } from 'node:events'
 import { buildApp } from './app/buildApp'
-import { readConfig } from './app/config'
+import { readConfig, serverConfigSchema, settingsFrom } from './app/config'
+import { runProgram } from './app/runProgram'
+import { openMediaFolder } from './services/mediaFolder'
+import { noReceipts } from './services/noReceipts'
 import { connectPostgres } from './services/postgres'
 import { createSmtpMailer } from './services/smtpMailer'
 
-try {
-  const config = readConfig(process.env)
+const SHUTDOWN_GRACE = 20 * SECOND
+
+await runProgram(async () => {
+  const config = readConfig(serverConfigSchema, process.env)
   const postgres = await connectPostgres(config.DATABASE_URL)
-  const mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM)
   const app = buildApp(
     {
+      ...settingsFrom(config),
       stores: postgres.stores,
-      mailer,
+      mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+      media: await openMediaFolder(config.MEDIA_FOLDER),
+      receipts: noReceipts,
       now: Date.now,
-      secret: config.SECRET_KEY,
     },
-    true
+    { level: config.LOG_LEVEL }
   )
+  const stop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
   await app.listen({ host: config.HOST, port: config.PORT })
-} catch (error) {
-  console.error((error as Error).message)
-  process.exit(1)
-}
+
+  await stop
+  app.log.info('shutting down')
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref()
+  await app.close()
+  await postgres.close()
+})

@@ -1,7 +1,14 @@
-import { ERROR_STATUS } from '@voice-do-diary/core/api'
+import { ERROR_STATUS, type ErrorCode } from '@voice-do-diary/core/api'
 import { SECOND } from '@voice-do-diary/core/time'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { faultOf } from './logging'
 import { Refusal } from './Refusal'
+
+declare module 'fastify' {
+  interface FastifyReply {
+    errorCode?: ErrorCode
+  }
+}
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error
@@ -19,9 +26,9 @@ export function replyWithError(
   reply: FastifyReply
 ) {
   const { code, message, retryAfterMs } = asRefusal(error)
-  // PostgreSQL's messages quote the row, so only the error's name and code go out.
-  if (code === 'server_error')
-    request.log.error({ fault: error.name, code: error.code }, 'request failed')
+  reply.errorCode = code
+  if (code === 'server_error' && !(error instanceof Refusal))
+    request.log.error(faultOf(error), 'request failed')
   if (retryAfterMs)
     reply.header('Retry-After', Math.ceil(retryAfterMs / SECOND))
   return reply.status(ERROR_STATUS[code]).send({ error: code, message })

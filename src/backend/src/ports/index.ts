@@ -1,3 +1,6 @@
+export type * from './accountData'
 export type * from './dependencies'
 export type * from './mailer'
+export type * from './media'
+export type * from './receipts'
 export type * from './stores'

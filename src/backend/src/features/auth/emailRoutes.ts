@@ -6,8 +6,10 @@ import {
 } from '@voice-do-diary/core/api'
 import { DAY, HOUR, MINUTE } from '@voice-do-diary/core/time'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
-import { createHmac, randomInt } from 'node:crypto'
-import { spend } from '../../http/limits'
+import { randomInt } from 'node:crypto'
+import { keyedHash, limitClient, spend } from '../../http/limits'
+import { audited, faultOf } from '../../http/logging'
+import { noContent } from '../../http/noContent'
 import { Refusal } from '../../http/Refusal'
 import type { Dependencies, Mail } from '../../ports'
 import { startSession } from './sessions'
@@ -29,14 +31,21 @@ export const emailRoutes: FastifyPluginAsyncZod<Dependencies> = async (
   app,
   dependencies
 ) => {
-  const { stores, mailer, now, secret } = dependencies
-  const keyed = (text: string) =>
-    createHmac('sha256', secret).update(text).digest('hex')
+  const { stores, mailer, now } = dependencies
+  const keyed = (text: string) => keyedHash(dependencies, text)
+  app.addHook('onRequest', limitClient(dependencies))
 
   app.post(
     '/auth/email/start',
-    { schema: { body: emailStartSchema } },
-    async ({ body: { email } }, reply) => {
+    {
+      onResponse: audited('code_send'),
+      schema: {
+        summary: 'Send a sign-in code',
+        body: emailStartSchema,
+        response: noContent,
+      },
+    },
+    async ({ body: { email }, log }, reply) => {
       await spend(dependencies, `sends:${keyed(email)}`, SENDS)
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
         CODE_LENGTH,
@@ -47,7 +56,8 @@ export const emailRoutes: FastifyPluginAsyncZod<Dependencies> = async (
         expiresAt: now() + CODE_MINUTES * MINUTE,
         tries: TRIES_A_CODE,
       })
-      await mailer.send(codeMail(email, code)).catch(() => {
+      await mailer.send(codeMail(email, code)).catch((error: unknown) => {
+        log.error(faultOf(error), 'mail failed')
         throw new Refusal('mail_failed', 'The e-mail could not be sent')
       })
       return reply.status(204).send()
@@ -56,8 +66,16 @@ export const emailRoutes: FastifyPluginAsyncZod<Dependencies> = async (
 
   app.post(
     '/auth/email/verify',
-    { schema: { body: emailVerifySchema, response: { 200: signInSchema } } },
-    async ({ body: { email, code } }) => {
+    {
+      onResponse: audited('code_verify'),
+      schema: {
+        summary: 'Sign in with a code',
+        body: emailVerifySchema,
+        response: { 200: signInSchema },
+      },
+    },
+    async (request) => {
+      const { email, code } = request.body
       // Counted first and refunded on success, so parallel guesses cannot slip past.
       const failures = `failures:${keyed(email)}`
       await spend(dependencies, failures, FAILURES)
@@ -71,10 +89,8 @@ export const emailRoutes: FastifyPluginAsyncZod<Dependencies> = async (
         throw new Refusal('code_invalid', 'Code invalid')
       }
       await stores.counters.refund(failures)
-      return startSession(
-        dependencies,
-        await stores.users.findOrCreate(email, now())
-      )
+      request.user = await stores.users.findOrCreate(email, now())
+      return startSession(dependencies, request.user)
     }
   )
 }

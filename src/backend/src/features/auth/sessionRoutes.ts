@@ -1,5 +1,6 @@
-import { userSchema } from '@voice-do-diary/core/model'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import { audited } from '../../http/logging'
+import { noContent } from '../../http/noContent'
 import type { Dependencies } from '../../ports'
 import { presentedTokenHash } from './sessions'
 
@@ -7,14 +8,15 @@ export const sessionRoutes: FastifyPluginAsyncZod<Dependencies> = async (
   app,
   { stores }
 ) => {
-  app.get(
-    '/account',
-    { schema: { response: { 200: userSchema } } },
-    async (request) => request.user
+  app.delete(
+    '/auth/session',
+    {
+      onResponse: audited('sign_out'),
+      schema: { summary: 'Revoke this token', response: noContent },
+    },
+    async (request, reply) => {
+      await stores.sessions.revoke(presentedTokenHash(request))
+      return reply.status(204).send()
+    }
   )
-
-  app.delete('/auth/session', async (request, reply) => {
-    await stores.sessions.revoke(presentedTokenHash(request))
-    return reply.status(204).send()
-  })
 }

@@ -34,6 +34,10 @@ export function presentedTokenHash(request: FastifyRequest): string {
   )
 }
 
+export function refuseDeletedAccount(): never {
+  throw new Refusal('account_deleted', 'This account was deleted')
+}
+
 export function requireUser({ stores, now }: Dependencies) {
   return async (request: FastifyRequest) => {
     const user = await stores.sessions.findUser(
@@ -41,6 +45,7 @@ export function requireUser({ stores, now }: Dependencies) {
       now()
     )
     if (!user) throw new Refusal('signed_out', 'Sign in again')
+    if (user === 'deleted') refuseDeletedAccount()
     request.user = user
   }
 }

@@ -6,7 +6,7 @@ import type {
   SessionStore,
   UserStore,
 } from '../../ports'
-import type { Tables } from './tables'
+import { type Tables, toDate, toTime } from './tables'
 
 function toUser(row: Selectable<Tables['users']>): User {
   return {
@@ -14,11 +14,26 @@ function toUser(row: Selectable<Tables['users']>): User {
     email: row.authSubject,
     createdAt: row.createdAt.getTime(),
     isPremium: row.isPremium,
-    premiumExpiresAt: row.premiumExpiresAt?.getTime() ?? null,
+    premiumExpiresAt: toTime(row.premiumExpiresAt),
   }
 }
 
+async function userWith(
+  db: Kysely<Tables>,
+  column: 'id' | 'authSubject',
+  value: string
+) {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where(column, '=', value)
+    .executeTakeFirst()
+  return row && toUser(row)
+}
+
 export const userStore = (db: Kysely<Tables>): UserStore => ({
+  find: (userId) => userWith(db, 'id', userId),
+  findByEmail: (email) => userWith(db, 'authSubject', email),
   findOrCreate: (authSubject, now) =>
     db
       .insertInto('users')
@@ -34,8 +49,7 @@ export const userStore = (db: Kysely<Tables>): UserStore => ({
       .updateTable('users')
       .set({
         isPremium,
-        premiumExpiresAt:
-          premiumExpiresAt === null ? null : new Date(premiumExpiresAt),
+        premiumExpiresAt: toDate(premiumExpiresAt),
       })
       .where('id', '=', userId)
       .returningAll()
@@ -53,12 +67,13 @@ export const sessionStore = (db: Kysely<Tables>): SessionStore => ({
   async findUser(tokenHash, now) {
     const row = await db
       .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('users', 'users.id', 'sessions.userId')
       .selectAll('users')
       .where('tokenHash', '=', tokenHash)
       .where('expiresAt', '>', new Date(now))
       .executeTakeFirst()
-    return row && toUser(row)
+    if (!row) return undefined
+    return row.id ? toUser(row as Selectable<Tables['users']>) : 'deleted'
   },
   async revoke(tokenHash) {
     await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute()

@@ -1,35 +1,63 @@
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect } from 'kysely'
+import { MINUTE, SECOND } from '@voice-do-diary/core/time'
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely'
+import { randomUUID } from 'node:crypto'
 import pg from 'pg'
 import type { Stores } from '../../ports'
+import { accountStore, removalQueue } from './accountStores'
 import { codeStore, counterStore, sessionStore, userStore } from './authStores'
 import * as firstRelease from './migrations/001-first-release'
+import * as syncPasskeysMedia from './migrations/002-sync-passkeys-media'
+import { challengeStore, passkeyStore } from './passkeyStores'
 import type { Tables } from './tables'
+
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-sync-passkeys-media': syncPasskeysMedia,
+}
+
+const storesOn = (db: Kysely<Tables>): Stores => ({
+  users: userStore(db),
+  sessions: sessionStore(db),
+  codes: codeStore(db),
+  counters: counterStore(db),
+  passkeys: passkeyStore(db),
+  challenges: challengeStore(db),
+  accounts: accountStore(db),
+  removals: removalQueue(db),
+  async dropExpired(time) {
+    const now = new Date(time)
+    for (const table of ['sessions', 'signInCodes', 'challenges'] as const)
+      await db.deleteFrom(table).where('expiresAt', '<=', now).execute()
+    await db.deleteFrom('counters').where('resetAt', '<=', now).execute()
+  },
+  async changeEpoch() {
+    await db.updateTable('serverEpoch').set({ epoch: randomUUID() }).execute()
+  },
+  async check() {
+    await sql`SELECT 1`.execute(db)
+  },
+})
 
 /** Connects and migrates. Kysely's lock lets several instances start together. */
 export async function connectPostgres(url: string) {
   const pool = new pg.Pool({
     connectionString: url,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: 5 * SECOND,
+    // An instance that vanishes mid-push must not keep an account locked.
+    idle_in_transaction_session_timeout: MINUTE,
   })
-  // An idle connection that drops is replaced; unheard, its error would end the process.
+  // A connection that drops is replaced; unheard, its error would end the process.
   pool.on('error', () => {})
+  pool.on('connect', (client) => client.on('error', () => {}))
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   })
-  const provider = {
-    getMigrations: async () => ({ '001-first-release': firstRelease }),
-  }
+  const provider = { getMigrations: async () => MIGRATIONS }
   const { error } = await new Migrator({ db, provider }).migrateToLatest()
   if (error) {
     await db.destroy()
     throw error
   }
-  const stores: Stores = {
-    users: userStore(db),
-    sessions: sessionStore(db),
-    codes: codeStore(db),
-    counters: counterStore(db),
-  }
-  return { stores, close: () => db.destroy() }
+  return { stores: storesOn(db), close: () => db.destroy() }
 }

@@ -1,0 +1,2 @@
+export * from './mediaRoutes'
+export * from './removeFile'

@@ -1,0 +1,3 @@
+export * from './associationRoutes'
+export * from './ceremonyRoutes'
+export * from './passkeyListRoutes'

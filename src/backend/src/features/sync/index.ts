@@ -1,0 +1,3 @@
+export { UNDO_GRACE } from './storedRows'
+export * from './syncRoutes'
+export * from './tidyAccount'

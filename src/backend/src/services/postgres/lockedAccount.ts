@@ -1,0 +1,109 @@
+import type { SyncPosition } from '@voice-do-diary/core/api'
+import type { Change } from '@voice-do-diary/core/sync'
+import { type Selectable, sql, type Transaction } from 'kysely'
+import type { LockedAccount, StoredRow } from '../../ports'
+import { type Tables, toDate, toTime } from './tables'
+
+const anyOf = (ids: string[]) => sql<string>`ANY(${ids}::uuid[])`
+
+const toStored = (rows: Selectable<Tables['syncedRows']>[]): StoredRow[] =>
+  rows.map((row) => ({
+    change: JSON.parse(row.change) as Change,
+    entryId: row.entryId,
+    purged: row.purged,
+    deletedAt: toTime(row.deletedAt),
+    dueAt: toTime(row.dueAt),
+  }))
+
+export function lockedAccount(
+  db: Transaction<Tables>,
+  userId: string,
+  position: SyncPosition
+): LockedAccount {
+  const ownRows = db
+    .selectFrom('syncedRows')
+    .selectAll()
+    .where('userId', '=', userId)
+
+  return {
+    position,
+    read: (ids) =>
+      ownRows.where('id', '=', anyOf(ids)).execute().then(toStored),
+    childrenOf: (ids) =>
+      ownRows.where('entryId', '=', anyOf(ids)).execute().then(toStored),
+    due: (now, limit) =>
+      ownRows
+        .where('dueAt', '<=', new Date(now))
+        .limit(limit)
+        .execute()
+        .then(toStored),
+
+    async write(rows) {
+      // JSON holds no raw line break, and joining on one spares escaping an array.
+      const changes = rows
+        .map(({ change }) => JSON.stringify(change))
+        .join('\n')
+      await sql`
+        WITH counter AS (
+          UPDATE users SET sync_counter = sync_counter + ${rows.length}
+          WHERE id = ${userId}
+          RETURNING id AS user_id, sync_counter - ${rows.length} AS before
+        )
+        INSERT INTO synced_rows
+          (user_id, seq, id, table_name, entry_id, purged, deleted_at, due_at, change)
+        SELECT user_id, before + place, id, table_name, entry_id, purged, deleted_at, due_at, change
+        FROM counter, unnest(
+          ${rows.map(({ change }) => change.id)}::uuid[],
+          ${rows.map(({ change }) => change.table)}::text[],
+          ${rows.map(({ entryId }) => entryId)}::uuid[],
+          ${rows.map(({ purged }) => purged)}::boolean[],
+          ${rows.map(({ deletedAt }) => toDate(deletedAt))}::timestamptz[],
+          ${rows.map(({ dueAt }) => toDate(dueAt))}::timestamptz[],
+          string_to_array(${changes}, chr(10))
+        ) WITH ORDINALITY
+          AS given (id, table_name, entry_id, purged, deleted_at, due_at, change, place)
+        ON CONFLICT (user_id, id, table_name) DO UPDATE SET
+          seq = excluded.seq, entry_id = excluded.entry_id, purged = excluded.purged,
+          deleted_at = excluded.deleted_at, due_at = excluded.due_at, change = excluded.change
+      `.execute(db)
+    },
+
+    async bytesBeside(recordingId) {
+      const { total } = await db
+        .selectFrom('mediaFiles')
+        .select(({ fn }) => fn.sum('sizeBytes').as('total'))
+        .where('userId', '=', userId)
+        .where('recordingId', '!=', recordingId)
+        .executeTakeFirstOrThrow()
+      return Number(total)
+    },
+    async attachFile(recordingId, file) {
+      await db
+        .deleteFrom('fileRemovals')
+        .where('name', '=', file.name)
+        .execute()
+      await db
+        .insertInto('mediaFiles')
+        .values({ userId, recordingId, ...file })
+        .execute()
+    },
+    async releaseFiles(recordingIds, now) {
+      await sql`
+        WITH released AS (
+          DELETE FROM media_files
+          WHERE user_id = ${userId} AND recording_id = ${anyOf(recordingIds)}
+          RETURNING name
+        )
+        INSERT INTO file_removals SELECT name, ${new Date(now)} FROM released
+      `.execute(db)
+    },
+
+    async erase(now) {
+      await db.deleteFrom('users').where('id', '=', userId).execute()
+      await db
+        .insertInto('fileRemovals')
+        .values({ name: userId, dueAt: new Date(now) })
+        .execute()
+    },
+  }
+}

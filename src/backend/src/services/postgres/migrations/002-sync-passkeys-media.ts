@@ -1,0 +1,63 @@
+import { type Kysely, sql } from 'kysely'
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    ALTER TABLE users ADD sync_counter bigint NOT NULL DEFAULT 0;
+
+    -- A session outlives its user, to tell other phones that the account is gone.
+    ALTER TABLE sessions
+      ALTER user_id DROP NOT NULL,
+      DROP CONSTRAINT sessions_user_id_fkey,
+      ADD FOREIGN KEY (user_id) REFERENCES users ON DELETE SET NULL;
+    CREATE INDEX ON sessions (user_id);
+    CREATE INDEX ON sessions (expires_at);
+
+    CREATE TABLE passkeys (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      credential_id text NOT NULL UNIQUE,
+      public_key bytea NOT NULL,
+      counter bigint NOT NULL,
+      created_at timestamptz NOT NULL,
+      last_used_at timestamptz
+    );
+    CREATE INDEX ON passkeys (user_id);
+    CREATE TABLE challenges (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      challenge text NOT NULL,
+      user_id uuid REFERENCES users ON DELETE CASCADE,
+      expires_at timestamptz NOT NULL
+    );
+
+    CREATE TABLE server_epoch (epoch uuid PRIMARY KEY);
+    INSERT INTO server_epoch VALUES (gen_random_uuid());
+
+    CREATE TABLE synced_rows (
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      id uuid NOT NULL,
+      table_name text NOT NULL,
+      seq bigint NOT NULL,
+      entry_id uuid,
+      purged boolean NOT NULL,
+      deleted_at timestamptz,
+      due_at timestamptz,
+      change text NOT NULL,
+      PRIMARY KEY (user_id, id, table_name)
+    );
+    CREATE INDEX ON synced_rows (user_id, seq);
+    CREATE INDEX ON synced_rows (user_id, entry_id) WHERE entry_id IS NOT NULL;
+    CREATE INDEX ON synced_rows (due_at, user_id) WHERE due_at IS NOT NULL;
+
+    CREATE TABLE media_files (
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      recording_id uuid NOT NULL,
+      name text NOT NULL,
+      size_bytes integer NOT NULL,
+      PRIMARY KEY (user_id, recording_id)
+    );
+    CREATE TABLE file_removals (
+      name text PRIMARY KEY,
+      due_at timestamptz NOT NULL
+    )
+  `.execute(db)
+}

@@ -13,6 +13,8 @@ export interface DatabaseChange {
 }
 
 export interface Database {
+  /** This device, and the clock that stamps its edits. */
+  editor: Editor
   query<R = SqlRow>(sql: string, params?: SqlValue[]): Promise<R[]>
   /** Whole rows of one table. `clause` follows `FROM table`. */
   select<T extends TableName>(
@@ -25,6 +27,8 @@ export interface Database {
   /** Runs one writer at a time, and resolves after the commit. Never nest it. */
   write<R>(work: (transaction: Transaction) => R | Promise<R>): Promise<R>
   subscribe(listener: (change: DatabaseChange) => void): () => void
+  /** Tells readers of writes that were run under another table's name. */
+  announce(tables: ReadonlySet<string>): void
   /** Waits for the writes already asked for. */
   close(): Promise<void>
 }
@@ -43,8 +47,13 @@ export async function openDatabase(
   }
   const writer = new Mutex()
   const listeners = new Set<(change: DatabaseChange) => void>()
+  function tell(change: DatabaseChange) {
+    if (change.tables.size > 0)
+      listeners.forEach((listener) => listener(change))
+  }
 
   const database: Database = {
+    editor,
     query: <R>(sql: string, params?: SqlValue[]) =>
       connection.query(sql, params) as Promise<R[]>,
     async select(table, clause, params) {
@@ -60,14 +69,14 @@ export async function openDatabase(
       writer.runExclusive(async () => {
         const { transaction, commit } = beginTransaction(connection, editor)
         const result = await work(transaction)
-        const change = await commit()
-        if (change.tables.size > 0) listeners.forEach((tell) => tell(change))
+        tell(await commit())
         return result
       }),
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
+    announce: (tables) => tell({ tables, byUser: false }),
     close: () => writer.runExclusive(() => connection.close()),
   }
   return database

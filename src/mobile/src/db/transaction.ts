@@ -1,5 +1,13 @@
 import type { Rows, TableName } from '@voice-do-diary/core/model'
-import { applyEdit, type Editor, type Stamped } from '@voice-do-diary/core/sync'
+import {
+  applyEdit,
+  changeOf,
+  deleteStamp,
+  type Editor,
+  editorOf,
+  parentId,
+  type Stamped,
+} from '@voice-do-diary/core/sync'
 import type { SqlConnection, SqlStatement } from '@/ports'
 import { decodeStamped, upsertStatement } from './codec'
 
@@ -24,8 +32,6 @@ export interface Transaction {
   run(table: string, ...statement: SqlStatement): void
 }
 
-const CHILD_TABLES: TableName[] = ['checklistItems', 'recordings']
-
 export function beginTransaction(connection: SqlConnection, editor: Editor) {
   const statements = new Map<string | symbol, SqlStatement>()
   const edited = new Map<string, Stamped>()
@@ -41,20 +47,39 @@ export function beginTransaction(connection: SqlConnection, editor: Editor) {
     return stored && decodeStamped(table, stored)
   }
 
+  function put(table: TableName, next: Stamped) {
+    const key = `${table}/${next.row.id}`
+    edited.set(key, next)
+    statements.set(key, upsertStatement(table, next, true))
+    tables.add(table)
+  }
+
+  /** If an Undo is slow to reach the server, these stamps still save its recordings. */
+  async function keepRecordings({ row, stamps }: Stamped) {
+    const reviver = editorOf(deleteStamp(stamps))
+    const kept = await connection.query(
+      'SELECT * FROM recordings WHERE entryId = ? AND deleted = 0',
+      [row.id]
+    )
+    for (const stored of kept) {
+      if (edited.has(`recordings/${stored.id}`)) continue
+      const recording = decodeStamped('recordings', stored)
+      put('recordings', applyEdit('recordings', recording, {}, reviver))
+    }
+  }
+
   async function edit<T extends TableName>(
     table: T,
     current: Stamped<T> | undefined,
     patch: Partial<Rows[T]>
   ) {
     const next: Stamped = applyEdit(table, current, patch, editor)
-    const key = `${table}/${next.row.id}`
-    edited.set(key, next)
-    statements.set(key, upsertStatement<TableName>(table, next, true))
-    tables.add(table)
+    put(table, next)
+    if (table === 'entries' && current?.row.deleted && !next.row.deleted)
+      await keepRecordings(next)
     // Editing a child is editing its entry, so it outlives an earlier delete.
-    if (CHILD_TABLES.includes(table) && 'entryId' in next.row) {
-      await transaction.update('entries', String(next.row.entryId), {})
-    }
+    const entryId = parentId(changeOf<TableName>(table, next))
+    if (entryId) await transaction.update('entries', entryId, {})
   }
 
   const transaction: Transaction = {

@@ -1,1 +1,6 @@
+export type { SyncStatus } from './engine/createSync'
+export { countUnsynced } from './engine/outbox'
+export * from './NotSyncedMark'
+export * from './SyncNotice'
 export * from './SyncProvider'
+export * from './useSyncLabel'

@@ -1,0 +1,2 @@
+export { removeExport } from './exportAccount'
+export * from './ExportSheet'

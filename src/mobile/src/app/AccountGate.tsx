@@ -1,7 +1,13 @@
 import { Mutex } from 'async-mutex'
 import { useEffect, useState } from 'react'
 import { ErrorState, hideToast } from '@/components'
-import { openSession, type Session, useSignInStore } from '@/features/auth'
+import {
+  clearDeparted,
+  openSession,
+  type Session,
+  useSignInStore,
+} from '@/features/auth'
+import { removeExport } from '@/features/exporting'
 import { useServices } from '@/ports'
 import { Navigation } from './Navigation'
 import { SignedIn } from './SignedIn'
@@ -38,6 +44,12 @@ function useOpenAccount() {
         hideToast()
         await close()
       }
+      await Promise.all([
+        clearDeparted(services, signIn?.user.id ?? null),
+        removeExport(services.files).catch((error: unknown) =>
+          services.log.failure('remove export', error)
+        ),
+      ])
       if (signIn) session = await openSession(services, signIns, signIn)
       setAccount(session ?? 'signedOut')
     }

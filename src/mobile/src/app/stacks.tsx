@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useStore } from 'zustand'
+import { useSignInStore } from '@/features/auth'
 import { CodeScreen } from '@/screens/CodeScreen'
 import { EntryScreen } from '@/screens/EntryScreen'
 import { FocusScreen } from '@/screens/FocusScreen'
@@ -33,6 +35,7 @@ export function SignedOutStack() {
 }
 
 export function SignedInStack() {
+  const expired = useStore(useSignInStore().state, (state) => state.expired)
   return (
     <Stack.Navigator screenOptions={screenOptions} screenLayout={guardScreen}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -55,8 +58,8 @@ export function SignedInStack() {
         <Stack.Screen name="Triage" component={TriageScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
-      {/* An expired sign-in is renewed without closing the account. */}
-      {signInScreens}
+      {/* Renewing leaves the account open, and closes these by removing them. */}
+      {expired && signInScreens}
     </Stack.Navigator>
   )
 }

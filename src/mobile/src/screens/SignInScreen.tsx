@@ -1,28 +1,40 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 import {
+  Banner,
   KIND_EMBLEMS,
   Logo,
   Screen,
   ScreenScroll,
+  StackHeader,
   Text,
   Tile,
 } from '@/components'
-import { EmailForm } from '@/features/auth'
+import { EmailForm, useSignInStore } from '@/features/auth'
 import type { RouteProps } from '@/navigation'
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
   const { t } = useTranslation()
+  // Someone who is still signed in has come to renew an expired sign-in.
+  const { signIn, erased } = useStore(useSignInStore().state)
   return (
-    <Screen>
+    <Screen header={signIn && <StackHeader leave="close" />}>
       <ScreenScroll contentContainerStyle={styles.content}>
+        {erased && (
+          <Banner
+            icon="info"
+            tone="slate"
+            message={t(`auth.erased.${erased}`)}
+          />
+        )}
         <View style={styles.welcome}>
           <Logo size={84} />
           <Text role="heading" variant="title" centered style={styles.name}>
             {t('common.appName')}
           </Text>
           <Text color="inkSoft" centered style={styles.tagline}>
-            {t('auth.tagline')}
+            {t(signIn ? 'auth.renew' : 'auth.tagline')}
           </Text>
           <View style={styles.kinds}>
             {Object.values(KIND_EMBLEMS).map((emblem) => (
@@ -30,7 +42,10 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
             ))}
           </View>
         </View>
-        <EmailForm onSent={(email) => navigation.navigate('Code', { email })} />
+        <EmailForm
+          initial={signIn?.user.email}
+          onSent={(email) => navigation.navigate('Code', { email })}
+        />
       </ScreenScroll>
     </Screen>
   )

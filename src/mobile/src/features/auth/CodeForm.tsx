@@ -27,8 +27,7 @@ export function CodeForm({ email }: { email: string }) {
 
   function submit(digits = code) {
     setIncomplete(digits.length < CODE_LENGTH)
-    if (digits.length === CODE_LENGTH && !verify.isPending)
-      verify.mutate(digits)
+    if (digits.length === CODE_LENGTH) verify.mutate(digits)
   }
 
   function change(digits: string) {

@@ -5,9 +5,14 @@ import { Button, TextField } from '@/components'
 import { useSendCode } from './emailSignIn'
 import { useSignInFailure } from './useSignInFailure'
 
-export function EmailForm({ onSent }: { onSent: (email: string) => void }) {
+interface Props {
+  initial?: string
+  onSent: (email: string) => void
+}
+
+export function EmailForm({ initial = '', onSent }: Props) {
   const { t } = useTranslation()
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useState(initial)
   const [malformed, setMalformed] = useState(false)
   const sendCode = useSendCode()
   const failure = useSignInFailure(sendCode.error)
@@ -15,8 +20,7 @@ export function EmailForm({ onSent }: { onSent: (email: string) => void }) {
   function submit() {
     const email = emailSchema.safeParse(typed).data
     setMalformed(!email)
-    if (email && !sendCode.isPending)
-      sendCode.mutate(email, { onSuccess: () => onSent(email) })
+    if (email) sendCode.mutate(email, { onSuccess: () => onSent(email) })
   }
 
   return (

@@ -6,6 +6,13 @@ import type { Services } from '@/ports'
 export const databaseName = (userId: string) => `account-${userId}.db`
 export const audioFolder = (userId: string) => `audio/${userId}`
 
+/** Flags that belong to one account, and are erased with it. */
+export const ACCOUNT_FLAGS = ['passkeyOffer', 'purchaser'] as const
+export const accountFlag = (
+  name: (typeof ACCOUNT_FLAGS)[number],
+  userId: string
+) => `${name}.${userId}`
+
 export const DEVICE_ID_FLAG = 'deviceId'
 
 export async function deviceId({

@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query'
 import { signInSchema } from '@voice-do-diary/core/api'
-import { createApi } from '@/api'
+import { createApi, useSubmission } from '@/api'
 import { useServices } from '@/ports'
+import { accountFlag } from './accountStorage'
 import { useSignInStore } from './signInStore'
 
 export function useSendCode() {
   const { server } = useServices()
-  return useMutation({
+  return useSubmission({
     mutationFn: (email: string) =>
       createApi(server).request('POST', '/auth/email/start', {
         body: { email },
@@ -15,15 +15,21 @@ export function useSendCode() {
 }
 
 export function useVerifyCode(email: string) {
-  const { server } = useServices()
+  const { server, flags } = useServices()
   const signIns = useSignInStore()
-  return useMutation({
-    mutationFn: (code: string) =>
-      createApi(server)
-        .request('POST', '/auth/email/verify', {
+  return useSubmission({
+    async mutationFn(code: string) {
+      const signIn = await createApi(server).request(
+        'POST',
+        '/auth/email/verify',
+        {
           body: { email, code },
           reply: signInSchema,
-        })
-        .then(signIns.accept),
+        }
+      )
+      const offer = accountFlag('passkeyOffer', signIn.user.id)
+      if (!(await flags.get(offer))) await flags.set(offer, 'due')
+      await signIns.accept(signIn)
+    },
   })
 }

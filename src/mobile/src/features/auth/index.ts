@@ -1,5 +1,6 @@
 export * from './accountStorage'
 export * from './CodeForm'
+export { clearDeparted } from './departure'
 export * from './EmailForm'
 export * from './openSession'
 export * from './signInStore'

@@ -45,8 +45,19 @@ export async function openSession(
       token: () => token,
       signal: lifetime.signal,
       onRefused({ code }, refused) {
-        if (code === 'signed_out' && refused === token)
+        if (
+          code === 'signed_out' &&
+          refused === signIns.state.getState().signIn?.token
+        )
           signIns.state.setState({ expired: true })
+        // No other answer may erase anything: a server can lose its sessions.
+        if (code === 'account_deleted') {
+          signIns
+            .erase(userId, 'deleted')
+            .catch((error: unknown) =>
+              services.log.failure('erase account', error)
+            )
+        }
       },
     }),
     close() {

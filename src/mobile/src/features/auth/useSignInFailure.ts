@@ -12,6 +12,8 @@ export function useSignInFailure(error: Error | null): string | null {
       return t('common.unreachable')
     case 'code_invalid':
       return t('auth.failures.codeInvalid')
+    case 'passkey_invalid':
+      return t('auth.failures.passkeyInvalid')
     case 'mail_failed':
       return t('auth.failures.mailFailed')
     case 'rate_limited':

@@ -1,0 +1,3 @@
+export * from './DeleteAccountSheet'
+export * from './SignInAgainNotice'
+export { signOut } from './leave'

@@ -1,0 +1,2 @@
+export * from './DefaultKindRow'
+export * from './FocusSettings'

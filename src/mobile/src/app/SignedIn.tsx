@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { DatabaseContext, keepQueriesLive } from '@/db'
 import { type Session, SessionContext } from '@/features/auth'
+import { BackupProvider } from '@/features/backup'
 import { CaptureProvider } from '@/features/capture'
 import { SubscriptionProvider, useSubscription } from '@/features/premium'
 import { SyncProvider } from '@/features/sync'
@@ -23,7 +24,9 @@ export function SignedIn({ session }: { session: Session }) {
         <QueryClientProvider client={queryClient}>
           <SyncProvider>
             <SubscriptionProvider>
-              <Screens />
+              <BackupProvider>
+                <Screens />
+              </BackupProvider>
             </SubscriptionProvider>
           </SyncProvider>
         </QueryClientProvider>

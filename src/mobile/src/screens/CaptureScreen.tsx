@@ -8,6 +8,7 @@ import {
   UnfinishedDrafts,
 } from '@/features/capture'
 import { RecordingsLeft } from '@/features/premium'
+import { SyncNotice } from '@/features/sync'
 import { TabHeader } from './TabHeader'
 
 export function CaptureScreen() {
@@ -31,6 +32,7 @@ export function CaptureScreen() {
     >
       <ScreenScroll tabIndex={0}>
         <CaptureNotices />
+        <SyncNotice />
         <UnfinishedDrafts />
         <RecentEntries />
       </ScreenScroll>

@@ -1,0 +1,4 @@
+export * from './BackupNotice'
+export { BackupProvider } from './BackupProvider'
+export * from './BackupStatus'
+export { useAudioSource } from './useAudioSource'

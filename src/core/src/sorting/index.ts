@@ -1,3 +1,5 @@
 export * from './deadline/wallClock'
+export * from './kind/findCue'
 export * from './sortTranscript'
 export type * from './types'
+export * from './utterance'

@@ -1,46 +1,53 @@
-import { tzOffset } from '@date-fns/tz'
-import { casual } from 'chrono-node/en'
-import { type EntryKind, LIMITS } from '../model'
-import { cutText, singleLine } from '../text'
-import { deadlineAt } from '../time'
+import { LIMITS } from '../model'
+import { cutText } from '../text'
+import { findCue } from './kind/findCue'
+import { REMINDER_REQUESTS } from './lexicon/taskCues'
+import { saysLucid } from './presets/lucid'
 import type { SortInput, SortResult } from './types'
+import { readUtterance, type Utterance } from './utterance'
+import { fitLine } from './wording/fitTitle'
+import { storyTitle } from './wording/storyTitle'
+import { wordTask } from './wording/wordTask'
+import { hasTime } from '../time'
 
-const CUES: [EntryKind, RegExp][] = [
-  ['dream', /\bdream(t|ed)?\b/i],
-  ['diary', /\b(today i|dear diary)\b/i],
-  ['task', /\b(remind me|buy|todo)\b|^(call|send|book|pay)\b/i],
-]
-
-const capitalise = (text: string) => text.replace(/^./, (c) => c.toUpperCase())
+function taskFields(utterance: Utterance) {
+  const { words, when, priority } = utterance
+  const { title, items, body } = wordTask(utterance)
+  const reminds =
+    when && (hasTime(when.deadline) || REMINDER_REQUESTS.occurIn(words))
+  return {
+    title,
+    items,
+    body: cutText(body, LIMITS.body),
+    deadline: when?.deadline ?? null,
+    deadlineSpans: when?.spans ?? [],
+    repeats: when?.repeats ?? false,
+    reminderOffsetMin: reminds ? 0 : null,
+    urgent: priority.urgent,
+    important: priority.important,
+  } satisfies Partial<SortResult>
+}
 
 export function sortTranscript(input: SortInput): SortResult {
-  const { text, as, timeZone } = input
-  const cued = CUES.find(([, cue]) => cue.test(text))?.[0] ?? 'note'
-  const kind = as === 'auto' ? cued : as
-  const instant = new Date(input.now)
-  const reference = { instant, timezone: tzOffset(timeZone, instant) }
-  const [date] =
-    kind === 'task' ? casual.parse(text, reference, { forwardDate: true }) : []
-  const rest = singleLine(date ? text.replace(date.text, '') : text)
-  const items =
-    /\b(?:buy|list)\b(.*)/i.exec(rest)?.[1]?.split(/,|\band\b/) ?? []
-  return {
+  const utterance = readUtterance(input)
+  const kind =
+    input.as === 'auto' ? (findCue(utterance)?.kind ?? 'note') : input.as
+  const sorted: SortResult = {
     kind,
-    title: cutText(capitalise(rest), LIMITS.suggestedTitle),
-    body: kind === 'task' ? '' : text,
-    items:
-      items.length > 1
-        ? items.map(singleLine).filter(Boolean).map(capitalise)
-        : [],
-    deadline: date ? deadlineAt(date.date()) : null,
-    deadlineSpans: date
-      ? [{ start: date.index, end: date.index + date.text.length }]
-      : [],
-    repeats: /\bevery\b/i.test(text),
-    reminderOffsetMin: date?.start.isCertain('hour') ? 0 : null,
+    body: input.text,
+    items: [],
+    deadline: null,
+    deadlineSpans: [],
+    repeats: false,
+    reminderOffsetMin: null,
     urgent: null,
     important: null,
-    projectId: null,
-    lucid: /\blucid\b/i.test(text),
+    projectId: utterance.project?.id ?? null,
+    lucid: kind === 'dream' && saysLucid(utterance.words),
+    ...(kind === 'task'
+      ? taskFields(utterance)
+      : { title: storyTitle(utterance.words, kind) }),
   }
+  // With nothing but "remind me to" said so far, those words are the title.
+  return { ...sorted, title: sorted.title || fitLine(input.text) }
 }

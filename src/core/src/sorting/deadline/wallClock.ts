@@ -35,6 +35,9 @@ export function isTimeZone(timeZone: string): boolean {
 
 /** Read off the clock's digits, since Hermes cannot be relied on to name an offset. */
 function offsetAt(moment: number, timeZone: string): number {
+  // Hermes refuses some names that phones report, such as Asia/Kolkata.
+  if (!isTimeZone(timeZone))
+    return -new Date(moment).getTimezoneOffset() * MINUTE
   const shown = clockIn(timeZone).format(moment).match(/\d+/g) ?? []
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = shown.map(Number)
   const wall = Date.UTC(year, month - 1, day, hour % 24, minute)

@@ -1,0 +1,136 @@
+import { isPast, isSmallWord, startsCommand } from '../language/grammar'
+import { firstSentence, keyAt, type Word } from '../language/words'
+import { SUBJECTS } from '../lexicon/smallWords'
+import {
+  APPOINTMENTS,
+  CHORES,
+  DUE_WORDS,
+  FIGURES_OF_SPEECH,
+  HAVING,
+  INTENTIONS,
+  NEEDS,
+  OBLIGATIONS,
+  PLANS,
+  REMINDER_REQUESTS,
+  TASK_LABELS,
+  TASK_LIST_TARGETS,
+  THINGS_DUE,
+} from '../lexicon/taskCues'
+import { FINITE_VERBS } from '../lexicon/verbs'
+import { isBareList, LIST_HEADINGS } from '../lists/findThings'
+import { namesGoods } from '../lists/splitGoods'
+import type { Utterance } from '../utterance'
+
+/** In anything longer, a date or a duty is part of a story. */
+const ONE_BREATH = 30
+const FEW_WORDS = 6
+
+const isStatement = (words: Word[]) =>
+  words.some(
+    ({ key }) => FINITE_VERBS.has(key) || SUBJECTS.has(key) || isPast(key)
+  )
+
+export function asksForTask({ gist }: Utterance): boolean {
+  return [REMINDER_REQUESTS, TASK_LABELS, LIST_HEADINGS].some((cues) =>
+    cues.startAt(gist, 0)
+  )
+}
+
+/** "The parcel is at the depot, remind me tomorrow". */
+export function mentionsRequest({ gist }: Utterance): boolean {
+  if (gist.length > ONE_BREATH) return false
+  return (
+    TASK_LIST_TARGETS.occurIn(gist) ||
+    REMINDER_REQUESTS.findIn(gist).some(
+      ({ to }) => keyAt(gist, to - 1) !== 'of'
+    )
+  )
+}
+
+export function statesObligation({ gist }: Utterance): boolean {
+  const at = OBLIGATIONS.lengthAt(gist, 0)
+  if (!at || FIGURES_OF_SPEECH.startAt(gist, at)) return false
+  // "I got to see my niece" tells of a treat, and "got to work late" of a journey.
+  const mayBePast =
+    keyAt(gist, at - 2) === 'got' &&
+    /^(i|we|got)$/.test(keyAt(gist, 0)) &&
+    keyAt(gist, 1) !== 'have'
+  return (
+    !mayBePast ||
+    !/^(see|spend|meet|work|hang|play|sleep|watch|talk|go|visit|the)$/.test(
+      keyAt(gist, at)
+    )
+  )
+}
+
+export function givesCommand({ gist, when }: Utterance): boolean {
+  const lead = Math.max(
+    INTENTIONS.lengthAt(gist, 0),
+    when ? PLANS.lengthAt(gist, 0) : 0
+  )
+  return startsCommand(gist, lead)
+}
+
+/** "We're out of milk", "The tap is dripping so I need to call someone". */
+export function statesNeed({ gist }: Utterance): boolean {
+  if (isBareList(gist)) return true
+  const at = NEEDS.lengthAt(gist, 0)
+  if (at) {
+    const needed = firstSentence(gist.slice(at, at + FEW_WORDS))
+    return (
+      namesGoods(needed) ||
+      (keyAt(gist, at - 1) === 'need' && !isStatement(needed))
+    )
+  }
+  return (
+    gist.length <= ONE_BREATH &&
+    [...OBLIGATIONS.findIn(gist), ...TASK_LABELS.findIn(gist)].some(
+      ({ from, to }) =>
+        (/^(i|ive|dont)$/.test(keyAt(gist, from)) || gist[from - 1]?.pause) &&
+        startsCommand(gist, to) &&
+        !FIGURES_OF_SPEECH.startAt(gist, to)
+    )
+  )
+}
+
+export function namesThingDue({ words, when }: Utterance): boolean {
+  if (words.length > ONE_BREATH) return false
+  const dueAt = words.findIndex(({ key }) => DUE_WORDS.has(key))
+  if (
+    dueAt >= 0 &&
+    keyAt(words, dueAt + 1) === 'to' &&
+    keyAt(words, dueAt) === 'due'
+  )
+    return false
+  if (when) return dueAt >= 0 || THINGS_DUE.occurIn(words)
+  return words.length <= FEW_WORDS + 2 && THINGS_DUE.occurIn(words)
+}
+
+/** "Dentist on Friday", "I have an exam at nine", "Bins tonight". */
+export function namesAppointment({ gist, when }: Utterance): boolean {
+  if (!when || gist.length > ONE_BREATH) return false
+  const event = firstSentence(gist.slice(HAVING.lengthAt(gist, 0)))
+  const stated = isStatement(event)
+  const isOver = event.some(
+    ({ key }) => isPast(key) && !/^(booked|moved|(re)?scheduled|got)$/.test(key)
+  )
+  if (isOver || (stated && when.repeats)) return false
+  return (
+    event.some(({ key }) => APPOINTMENTS.has(key)) ||
+    (!stated &&
+      event.length > 0 &&
+      event.length <= FEW_WORDS &&
+      !event.some(({ key }) => /\d/.test(key)))
+  )
+}
+
+export function namesChore({ gist, priority }: Utterance): boolean {
+  if (priority.urgent && priority.words.length > 0)
+    return gist.length <= ONE_BREATH
+  return (
+    gist.length <= FEW_WORDS &&
+    CHORES.has(keyAt(gist, gist.length - 1)) &&
+    !isSmallWord(keyAt(gist, 0)) &&
+    !isStatement(gist)
+  )
+}

@@ -1,0 +1,76 @@
+import { anyOf, phrases, wordSet } from '../language/phrases'
+
+const REALLY = 'really|still|also|just|definitely|probably|urgently|absolutely?'
+const LINK = 'to|that|about|of|for?'
+const MAKE = 'set|create|add|make|schedule|put|send|give|get|need|want'
+
+export const REMINDER_REQUESTS = phrases(`
+  remind me|us again? ${LINK}, remind to, alert|notify me ${LINK}, be reminded ${LINK}
+  can? i? ${MAKE} up|me|in? a|an|the? new|daily|weekly|monthly? reminder|reminders ${LINK}
+  can? i? ${MAKE} up|me? a|an? reminder|alert|alarm|notification for me ${LINK}
+  set|create up? a|an? alert|alarm|notification to|that|about`)
+
+/** Ways of asking for a task that say nothing about what it is. */
+export const TASK_LABELS = phrases(`
+  todo|todos list?, to do list?, new? task to?, a? reminder ${LINK}, action item|items
+  add|create|make a? new? task|todo to|for|called?, add a? to do to?
+  add to my|the? todo|task list, add to my|the? to do list, things to do
+  i? dont|mustnt|cant forget to|about|that?, i? do|must not forget to|about|that?
+  dont let me forget to|about|that?, remember to, make|be sure to|i|we|you`)
+
+export const TASK_LIST_TARGETS = phrases(`
+  to|on|onto my|the todo|task|tasks list, to|on|onto my|the to do list, to my tasks|todos
+  and? put|add it|that|this in|on|to my|the calendar|list`)
+
+export const OBLIGATIONS = phrases(`
+  i|we? ${REALLY} need|have|got|ought to, i|we|ive? ${REALLY} gotta
+  ive|weve ${REALLY} got to, i|we have ${REALLY} got to, ill need|have to, i will need|have to
+  i? ${REALLY} must|should ${REALLY}, i think|guess i need|have to, i think|guess i should
+  id|i had? better, im|i am? supposed|meant to, im going|gonna to? need|have to
+  i keep forgetting|meaning to, its? time to`)
+
+/** An obligation in form only: "I have to say", "must have been". */
+export const FIGURES_OF_SPEECH = phrases(`
+  say, admit, confess, wonder, agree, be honest|nice|fine|the|a|an|about|around|enough|ok|okay
+  have been|known|gone|done|left|said|seen|had|taken|fallen|dropped|slept`)
+
+/** These make a task only when a command follows. */
+export const INTENTIONS = phrases(`
+  i? ${REALLY} want|plan|promised to, i? wanna, id|i would? like to, maybe, quickly, better`)
+
+/** These make a task only when a date is named too. */
+export const PLANS = phrases(
+  'ill, i|we will, im|i am? going to, im? gonna, lets, we should|must'
+)
+
+export const NEEDS = phrases(`
+  i|we? ${REALLY} need, were|im|are|am? almost|nearly|all? out of
+  we|i|were|im|weve|ive? are|am|have? running|run|ran out|low of|on, we are out of, were? low on`)
+
+export const THINGS_DUE = phrases(`
+  is|are due|overdue, needs|need to be, has|have to be, needs a|an? new, deadline is|for
+  needs|need fixing|cleaning|washing|replacing|renewing|paying|doing|changing|cutting|mowing|watering|servicing|signing|booking`)
+
+export const DUE_WORDS = wordSet('due deadline overdue')
+
+export const HAVING = phrases(
+  'i|we have got? a|an, ive|weve got a|an, theres a|an, there is a|an'
+)
+
+export const APPOINTMENTS = wordSet(`
+  appointment appt meeting meet interview exam exams test quiz midterm final finals
+  presentation lecture seminar tutorial class lesson session workshop webinar
+  conference call standup review demo dentist doctor doctors vet physio therapy
+  haircut checkup flight lunch dinner breakfast brunch coffee drinks party wedding
+  funeral concert game match practice rehearsal recital reservation viewing
+  inspection delivery coming seeing visit shift calendar`)
+
+/** A few words ending in one of these name a chore: "car tax renewal". */
+export const CHORES = wordSet(`
+  payment payments renewal appointment appt bill bills registration application
+  repair repairs cleaning cleanup pickup shopping homework laundry dishes paperwork
+  reservation reservations refill taxes`)
+
+export const LIST_NAMES = anyOf(`
+  shopping grocery groceries packing supermarket pharmacy hardware costco errand
+  errands chore chores`)

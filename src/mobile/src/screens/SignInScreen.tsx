@@ -12,6 +12,7 @@ import {
   Tile,
 } from '@/components'
 import { EmailForm, useSignInStore } from '@/features/auth'
+import { PasskeySignIn } from '@/features/passkeys'
 import type { RouteProps } from '@/navigation'
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
@@ -46,6 +47,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
           initial={signIn?.user.email}
           onSent={(email) => navigation.navigate('Code', { email })}
         />
+        <PasskeySignIn />
       </ScreenScroll>
     </Screen>
   )

@@ -1,0 +1,5 @@
+export * from './PasskeyList'
+export * from './PasskeyOffer'
+export * from './PasskeySignIn'
+export * from './PasskeysRow'
+export { useAddPasskey, usePasskeysPossible } from './usePasskeys'

@@ -12,21 +12,24 @@ import {
 import {
   DeleteAccountSheet,
   SignInAgainNotice,
-  signOut,
+  SignOutSheet,
 } from '@/features/account'
-import { useSession, useSignInStore } from '@/features/auth'
+import { useSession } from '@/features/auth'
+import { BackupNotice } from '@/features/backup'
 import { ExportSheet } from '@/features/exporting'
+import { PasskeysRow, usePasskeysPossible } from '@/features/passkeys'
 import { PlanCard, RestoreRow } from '@/features/premium'
 import { NotificationsRow } from '@/features/reminders'
 import { DefaultKindRow, FocusSettings } from '@/features/settings'
+import { useSyncLabel } from '@/features/sync'
 import { useObserved } from '@/ports'
 
 export function SettingsScreen() {
   const { t } = useTranslation()
-  const session = useSession()
-  const signIns = useSignInStore()
-  const { email } = useObserved(session.user)
-  const [sheet, setSheet] = useState<'export' | 'delete'>()
+  const { email } = useObserved(useSession().user)
+  const syncLabel = useSyncLabel()
+  const passkeysPossible = usePasskeysPossible()
+  const [sheet, setSheet] = useState<'export' | 'signOut' | 'delete'>()
   const close = () => setSheet(undefined)
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
@@ -34,6 +37,7 @@ export function SettingsScreen() {
         <View style={styles.top}>
           <SignInAgainNotice />
           <PlanCard />
+          <BackupNotice />
         </View>
 
         <SectionLabel>{t('settings.capture')}</SectionLabel>
@@ -45,8 +49,9 @@ export function SettingsScreen() {
         <SectionLabel>{t('settings.focus')}</SectionLabel>
         <FocusSettings />
 
-        <SectionLabel>{email}</SectionLabel>
+        <SectionLabel>{`${email} · ${syncLabel}`}</SectionLabel>
         <Card divided>
+          {passkeysPossible && <PasskeysRow />}
           <RestoreRow />
           <CardRow
             icon="share"
@@ -57,7 +62,7 @@ export function SettingsScreen() {
             icon="log-out"
             label={t('account.signOut')}
             trailing={null}
-            onPress={() => signOut(session, signIns, 'keep')}
+            onPress={() => setSheet('signOut')}
           />
           <CardRow
             icon="trash-2"
@@ -69,6 +74,7 @@ export function SettingsScreen() {
         </Card>
       </ScreenScroll>
       {sheet === 'export' && <ExportSheet onClose={close} />}
+      {sheet === 'signOut' && <SignOutSheet onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
     </Screen>
   )

@@ -1,3 +1,3 @@
 export * from './DeleteAccountSheet'
 export * from './SignInAgainNotice'
-export { signOut } from './leave'
+export * from './SignOutSheet'

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { IconButton, Screen, ScreenScroll } from '@/components'
+import { SignInAgainNotice } from '@/features/account'
 import {
   CaptureDock,
   CaptureNotices,
   RecentEntries,
   UnfinishedDrafts,
 } from '@/features/capture'
+import { PasskeyOffer } from '@/features/passkeys'
 import { RecordingsLeft } from '@/features/premium'
 import { SyncNotice } from '@/features/sync'
 import { TabHeader } from './TabHeader'
@@ -30,8 +33,10 @@ export function CaptureScreen() {
         </CaptureDock>
       }
     >
-      <ScreenScroll tabIndex={0}>
+      <ScreenScroll tabIndex={0} contentContainerStyle={styles.content}>
         <CaptureNotices />
+        <SignInAgainNotice />
+        <PasskeyOffer />
         <SyncNotice />
         <UnfinishedDrafts />
         <RecentEntries />
@@ -39,3 +44,5 @@ export function CaptureScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ content: { gap: 8 } })

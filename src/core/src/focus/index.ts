@@ -1,0 +1,4 @@
+export * from './actions'
+export * from './alerts'
+export * from './phases'
+export * from './timer'

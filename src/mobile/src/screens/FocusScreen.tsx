@@ -1,5 +1,6 @@
-import { Screen, StackHeader } from '@/components'
+import { Focus } from '@/features/focus'
+import type { RouteProps } from '@/navigation'
 
-export function FocusScreen() {
-  return <Screen header={<StackHeader />} />
+export function FocusScreen({ route }: RouteProps<'Focus'>) {
+  return <Focus taskId={route.params?.taskId} />
 }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton, TitleHeader } from '@/components'
+import { TitleHeader } from '@/components'
+import { FocusShortcut } from '@/features/focus'
 import type { TabRoutes } from '@/navigation'
 
 interface Props extends PropsWithChildren {
@@ -12,15 +12,10 @@ interface Props extends PropsWithChildren {
 
 export function TabHeader({ tab, last, children }: Props) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   return (
     <TitleHeader title={t(`common.tabs.${tab}`)}>
       {children}
-      <IconButton
-        icon="timer"
-        label={t('focus.title')}
-        onPress={() => navigation.navigate('Focus')}
-      />
+      <FocusShortcut />
       {last}
     </TitleHeader>
   )

@@ -1,1 +1,3 @@
-export function useFocusUpkeep() {}
+export * from './Focus'
+export * from './FocusShortcut'
+export * from './useFocusUpkeep'

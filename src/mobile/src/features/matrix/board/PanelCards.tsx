@@ -1,0 +1,64 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { QUADRANT_EMBLEMS, Text } from '@/components'
+import type { EntrySummary } from '@/features/entries'
+import { ScopedList, useOpenTasks } from '@/features/tasks'
+import { useTheme } from '@/theme'
+import type { Place } from '../AddToQuadrant'
+import { type CardProps, TaskCard } from '../cards/TaskCard'
+
+/** Stacked quadrants scroll as one, so each shows only its first few cards. */
+export const STACKED_CARDS = 3
+
+const keyOf = ({ id }: EntrySummary) => id
+
+export const PanelCards = memo(function PanelCards({
+  scope,
+  quadrant,
+  ...card
+}: Place & CardProps) {
+  const { t } = useTranslation()
+  const { largeText } = useTheme()
+  const { rows, loadMore } = useOpenTasks(scope, card.now, quadrant)
+  if (!rows) return null
+  if (rows.length === 0) {
+    const { tone } = QUADRANT_EMBLEMS[quadrant]
+    return (
+      <View style={styles.empty}>
+        <Text variant="meta" weight="semibold" color={tone} centered>
+          {t(`matrix.empty.${quadrant}`)}
+        </Text>
+        <Text variant="badge" weight="regular" color={tone} centered>
+          {t('matrix.dragHere')}
+        </Text>
+      </View>
+    )
+  }
+  if (largeText) {
+    return rows
+      .slice(0, STACKED_CARDS)
+      .map((task) => <TaskCard key={task.id} task={task} {...card} />)
+  }
+  return (
+    <ScopedList
+      scope={scope}
+      data={rows}
+      keyExtractor={keyOf}
+      onEndReached={loadMore}
+      renderItem={({ item }) => <TaskCard task={item} {...card} />}
+      contentContainerStyle={styles.list}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 2 },
+  empty: {
+    flexGrow: 1,
+    paddingHorizontal: 6,
+    paddingTop: 8,
+    paddingBottom: 24,
+    justifyContent: 'center',
+  },
+})

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon, QUADRANT_EMBLEMS, Text, Touchable } from '@/components'
+import { radius, TOUCH } from '@/theme'
+import { AddToQuadrant, type Place } from '../AddToQuadrant'
+
+interface Props extends Place {
+  count: number | undefined
+  onPress: () => void
+}
+
+export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
+  const { t } = useTranslation()
+  const { icon, tone } = QUADRANT_EMBLEMS[quadrant]
+  const name = t(`common.quadrants.${quadrant}`)
+  const meaning = t(`matrix.meanings.${quadrant}`)
+  const known = count !== undefined
+  return (
+    <View>
+      <View role="heading" aria-level={2}>
+        <Touchable
+          aria-label={
+            known ? t('matrix.heading', { quadrant: name, count }) : name
+          }
+          accessibilityHint={meaning}
+          onPress={onPress}
+          style={styles.target}
+        >
+          <View style={styles.name}>
+            <Icon name={icon} size={16} color={tone} />
+            <Text variant="button" weight="bold" color={tone}>
+              {name}
+            </Text>
+            <Text variant="chip" weight="medium" color={tone}>
+              {known && t('matrix.count', { count })}
+            </Text>
+          </View>
+          <Text variant="badge" weight="regular" color={tone}>
+            {meaning}
+          </Text>
+        </Touchable>
+      </View>
+      <View style={styles.plus}>
+        <AddToQuadrant scope={scope} quadrant={quadrant} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: {
+    paddingTop: 11,
+    paddingBottom: 7,
+    paddingLeft: 12,
+    borderRadius: radius.card,
+  },
+  name: {
+    marginRight: TOUCH - 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+  },
+  plus: { position: 'absolute', top: 0, right: 0 },
+})

@@ -1,0 +1,5 @@
+export * from './AddToQuadrant'
+export * from './board/Board'
+export * from './QuadrantList'
+export * from './triage/Triage'
+export * from './triage/useTriage'

@@ -1,0 +1,58 @@
+import loadSqlite from '@sqlite.org/sqlite-wasm'
+import { setImmediate as nextTick } from 'node:timers/promises'
+
+const sqlite = await loadSqlite()
+
+/** react-native-sqlite-storage, on a real SQLite. */
+export function sqliteStorageDouble() {
+  const stored = new Map()
+  let promises = false
+
+  function connect(database) {
+    let open = true
+    let running = 0
+    const execute = (sql, params) =>
+      database.selectObjects(sql, params?.length ? params : undefined)
+    async function transaction(work) {
+      if (!open) await new Promise(() => {})
+      running += 1
+      await nextTick()
+      running -= 1
+      try {
+        return work()
+      } catch ({ message }) {
+        throw { message, code: 0 }
+      }
+    }
+    return {
+      executeSql: (sql, params) =>
+        transaction(() => {
+          const rows = execute(sql, params)
+          return [{ rows: { raw: () => rows } }]
+        }),
+      sqlBatch: (statements) =>
+        transaction(() =>
+          database.transaction(() =>
+            statements.forEach((statement) => execute(...statement))
+          )
+        ),
+      async close() {
+        if (running > 0) throw new Error('a transaction is in progress')
+        open = false
+      },
+    }
+  }
+
+  return {
+    stored,
+    enablePromise: (enable) => void (promises = enable),
+    openDatabase({ name }) {
+      if (!stored.has(name)) stored.set(name, new sqlite.oo1.DB())
+      const connection = connect(stored.get(name))
+      return promises ? Promise.resolve(connection) : connection
+    },
+    async deleteDatabase({ name }) {
+      if (!stored.delete(name)) throw "couldn't delete database"
+    },
+  }
+}

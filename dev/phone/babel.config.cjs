@@ -1,0 +1,1 @@
+module.exports = require('../../src/mobile/babel.config.cjs')

@@ -1,7 +1,7 @@
-import { afterEach, expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { firstDeadlinesAhead, reminderTime } from './reminderTimes'
 
-afterEach(() => vi.unstubAllEnvs())
+const LONDON = 'Europe/London'
 
 test.each([
   ['2027-01-20T18:00:00.000Z', 0, '2027-01-20T18:00Z'],
@@ -15,12 +15,11 @@ test.each([
   ['2027-10-31', 60, '2027-10-31T08:00Z'],
   ['2027-10-31T01:30:00.000Z', 60, '2027-10-31T01:30+01:00'],
 ])('%s less %i minutes is %s', (deadline, offset, expected) => {
-  expect(reminderTime(deadline, offset)).toBe(Date.parse(expected))
+  expect(reminderTime(deadline, offset, LONDON)).toBe(Date.parse(expected))
 })
 
 test('a day that has no midnight still has its 09:00', () => {
-  vi.stubEnv('TZ', 'America/Havana')
-  expect(reminderTime('2027-03-14', 0)).toBe(
+  expect(reminderTime('2027-03-14', 0, 'America/Havana')).toBe(
     Date.parse('2027-03-14T09:00-04:00')
   )
 })
@@ -31,5 +30,5 @@ test.each([
   [60, '2027-01-20T23:30Z', '2027-01-21', '2027-01-21T00:30:00.001Z'],
   [1440, '2027-01-20T10:00Z', '2027-01-22', '2027-01-21T10:00:00.001Z'],
 ])('%i minutes before, at %s, reaches %s and %s', (offset, now, ...first) => {
-  expect(firstDeadlinesAhead(offset, Date.parse(now))).toEqual(first)
+  expect(firstDeadlinesAhead(offset, Date.parse(now), LONDON)).toEqual(first)
 })

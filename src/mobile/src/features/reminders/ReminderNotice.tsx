@@ -4,6 +4,7 @@ import { deadlineAt, hasTime } from '@voice-do-diary/core/time'
 import { useTranslation } from 'react-i18next'
 import { Text, useNow } from '@/components'
 import { useFormat } from '@/i18n'
+import { useServices } from '@/ports'
 import { useNotificationAccess } from './access'
 import { NotificationBanner } from './NotificationBanner'
 
@@ -14,13 +15,14 @@ export function ReminderNotice({
 }: Pick<Entry, 'deadline' | 'reminderOffsetMin'>) {
   const { t } = useTranslation()
   const format = useFormat()
+  const { locale } = useServices()
   const now = useNow()
   const denied = useNotificationAccess(
     ({ permission }) => permission === 'denied'
   )
   if (deadline === null || reminderOffsetMin === null) return null
 
-  const fireAt = reminderTime(deadline, reminderOffsetMin)
+  const fireAt = reminderTime(deadline, reminderOffsetMin, locale.timeZone())
   const when = format.deadline(deadlineAt(fireAt), now, 'inSentence')
   if (fireAt <= now) {
     return (

@@ -1,12 +1,6 @@
 import { newEntry, REMINDER_OFFSETS } from '@voice-do-diary/core/model'
 import { reminderTime } from '@voice-do-diary/core/reminders'
-import {
-  DAY,
-  dayOf,
-  deadlineAt,
-  HOUR,
-  MINUTE,
-} from '@voice-do-diary/core/time'
+import { DAY, dayOf, deadlineAt, HOUR, MINUTE } from '@voice-do-diary/core/time'
 import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { upsertStatement } from '@/db'
@@ -39,7 +33,7 @@ const task = (fields) =>
 async function launch() {
   session = await fakeSession(services)
   const format = createFormat(services.locale, t)
-  keepScheduled(session, taskReminders(session.database, t, format))
+  keepScheduled(session, taskReminders(session, t, format))
   await wait()
 }
 async function write(work) {
@@ -210,16 +204,21 @@ test('a date-only reminder comes at 09:00 after the clocks go forward', async ()
   expect(phone().shown).toMatchObject([{ body: 'Due today' }])
 })
 
-test('in a new time zone a day keeps its 09:00, and a time keeps its moment', async () => {
-  await add({ deadline: '2027-03-27', reminderOffsetMin: 0 })
-  await add()
-  vi.stubEnv('TZ', 'America/New_York')
-  await wait(MINUTE)
-  expect(phone().scheduled).toMatchObject([
-    { fireAt: NOON + HOUR, body: 'Due today, 10:00' },
-    { fireAt: Date.parse('2027-03-27T09:00-04:00'), body: 'Due today' },
-  ])
-})
+// On a phone, `Date` stays in the old zone until the app is next launched.
+test.each(['America/New_York', 'Europe/London'])(
+  'in New York a day keeps its 09:00 and a time its moment, with Date in %s',
+  async (zone) => {
+    await add({ deadline: '2027-03-27', reminderOffsetMin: 0 })
+    await add()
+    services.locale.timeZone = () => 'America/New_York'
+    vi.stubEnv('TZ', zone)
+    await wait(MINUTE)
+    expect(phone().scheduled).toMatchObject([
+      { fireAt: NOON + HOUR, body: 'Due today, 10:00' },
+      { fireAt: Date.parse('2027-03-27T09:00-04:00'), body: 'Due today' },
+    ])
+  }
+)
 
 test('of 900 reminders the nearest 45 are held, topped up as they fire', async () => {
   const tasks = Array.from({ length: 900 }, (_, index) => {
@@ -233,7 +232,9 @@ test('of 900 reminders the nearest 45 are held, topped up as they fire', async (
     for (const entry of tasks) await tx.insert('entries', entry)
   })
   const times = tasks
-    .map((entry) => reminderTime(entry.deadline, entry.reminderOffsetMin))
+    .map((entry) =>
+      reminderTime(entry.deadline, entry.reminderOffsetMin, 'Europe/London')
+    )
     .filter((time) => time > NOON)
     .sort((a, b) => a - b)
   const timesOf = (list) => list.map(({ fireAt }) => fireAt)
@@ -249,7 +250,7 @@ test('of 900 reminders the nearest 45 are held, topped up as they fire', async (
 })
 
 test('tasks are found by index, never by reading them all', async () => {
-  const [sql, params] = candidatesQuery(NOON)
+  const [sql, params] = candidatesQuery(NOON, 'Europe/London')
   const plan = await session.database.query(`EXPLAIN QUERY PLAN ${sql}`, params)
   const steps = plan.map(({ detail }) => detail).join('\n')
   expect(steps.match(/remindedTasks \(.*deadline>\?\)/g)).toHaveLength(8)

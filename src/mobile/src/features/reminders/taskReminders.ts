@@ -4,9 +4,12 @@ import {
   MAX_SCHEDULED_REMINDERS,
   nearestReminders,
   type RemindedTask,
+  type Reminder,
 } from '@voice-do-diary/core/reminders'
+import { wallTimeAt } from '@voice-do-diary/core/sorting'
+import { dayStart, hasTime, MINUTE } from '@voice-do-diary/core/time'
 import type { TFunction } from 'i18next'
-import type { Database } from '@/db'
+import type { Session } from '@/features/auth'
 import type { Format } from '@/i18n'
 import type { SqlStatement } from '@/ports'
 import type { NotificationSource } from './reconcile'
@@ -25,9 +28,13 @@ const NEXT_IN_LINE = `SELECT * FROM (
   ORDER BY deadline, id LIMIT ${MAX_SCHEDULED_REMINDERS})`
 
 /** The nearest of all are among the nearest of each offset and form of deadline. */
-export function candidatesQuery(now: number): SqlStatement {
+export function candidatesQuery(now: number, zone: string): SqlStatement {
   const lines = REMINDER_OFFSETS.flatMap((offset) =>
-    firstDeadlinesAhead(offset, now).map((first) => [offset, first, first])
+    firstDeadlinesAhead(offset, now, zone).map((first) => [
+      offset,
+      first,
+      first,
+    ])
   )
   return [
     [ALREADY_SCHEDULED, ...lines.map(() => NEXT_IN_LINE)].join(' UNION '),
@@ -36,27 +43,36 @@ export function candidatesQuery(now: number): SqlStatement {
 }
 
 export function taskReminders(
-  database: Database,
+  { database, services }: Session,
   t: TFunction,
   format: Format
 ): NotificationSource {
+  /** Worded for the day on which it will be read. */
+  function dueWhen({ deadline, fireAt }: Reminder, zone: string): string {
+    const readOn = dayStart(wallTimeAt(fireAt, zone).day).getTime()
+    if (!hasTime(deadline)) return format.day(deadline, readOn, 'inSentence')
+    const { day, minutes } = wallTimeAt(Date.parse(deadline), zone)
+    return t('time.dayAndTime', {
+      day: format.day(day, readOn, 'inSentence'),
+      time: format.time(minutes * MINUTE, 0),
+    })
+  }
+
   return {
     topic: 'task',
     tables: ['entries'],
     async plan(now) {
-      const tasks = await database.query<RemindedTask>(...candidatesQuery(now))
-      return nearestReminders(tasks, now).map(
-        ({ id, title, deadline, fireAt }) => ({
-          key: id,
-          entryId: id,
-          fireAt,
-          title,
-          // Worded for the moment it will be read.
-          body: t('reminders.due', {
-            when: format.deadline(deadline, fireAt, 'inSentence'),
-          }),
-        })
+      const zone = services.locale.timeZone()
+      const tasks = await database.query<RemindedTask>(
+        ...candidatesQuery(now, zone)
       )
+      return nearestReminders(tasks, now, zone).map((reminder) => ({
+        key: reminder.id,
+        entryId: reminder.id,
+        fireAt: reminder.fireAt,
+        title: reminder.title,
+        body: t('reminders.due', { when: dueWhen(reminder, zone) }),
+      }))
     },
   }
 }

@@ -19,7 +19,7 @@ export function useReminderUpkeep() {
   const navigation = useNavigation<NavigationContainerRef<Routes>>()
 
   useEffect(
-    () => keepScheduled(session, taskReminders(session.database, t, format)),
+    () => keepScheduled(session, taskReminders(session, t, format)),
     [session, t, format]
   )
   useEffect(

@@ -33,6 +33,7 @@ export function Focus({ taskId }: { taskId?: string }) {
   const attempt = useAttempt()
   const timer = useFocusTimer()
   const watched = useIsInFront() && timer?.status === 'running'
+  const [warned, setWarned] = useState(false)
   const [height, setHeight] = useState(Infinity)
   const room = height - UNDER_RING * textScale
 
@@ -62,7 +63,15 @@ export function Focus({ taskId }: { taskId?: string }) {
           contentContainerStyle={styles.content}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          <NotificationBanner topic="focus" />
+          {!warned && (
+            <NotificationBanner
+              topic="focus"
+              dismiss={{
+                label: t('common.notNow'),
+                onPress: () => setWarned(true),
+              }}
+            />
+          )}
           <View style={styles.dial}>
             <TimerRing
               timer={timer}

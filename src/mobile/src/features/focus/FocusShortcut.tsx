@@ -18,14 +18,15 @@ export function FocusShortcut() {
 
   const { icon, tone } = emblemOf(timer)
   const time = digitsOf(timer)
-  const label = t(
-    timer.status === 'paused' ? 'focus.shortcutPaused' : 'focus.shortcut',
-    { phase: t(`focus.phases.${timer.phase}`), time }
-  )
+  const paused = timer.status === 'paused'
+  const label = t(paused ? 'focus.shortcutPaused' : 'focus.shortcut', {
+    phase: t(`focus.phases.${timer.phase}`),
+    time,
+  })
   return (
     <Touchable aria-label={label} onPress={open} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: colors[tintOf(tone)] }]}>
-        {!largeText && <Icon name={icon} size={16} color={tone} />}
+        {(paused || !largeText) && <Icon name={icon} size={16} color={tone} />}
         <Text variant="chip" tabular color={tone}>
           {time}
         </Text>

@@ -5,6 +5,7 @@ import {
   timerAt,
 } from '@voice-do-diary/core/focus'
 import { newEntry } from '@voice-do-diary/core/model'
+import { mergeRows } from '@voice-do-diary/core/sync'
 import { DAY, MINUTE } from '@voice-do-diary/core/time'
 import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
@@ -52,14 +53,8 @@ async function sync(...devices) {
   const merged = new Map()
   for (const { database } of devices) {
     for (const stored of await database.query('SELECT * FROM focusSessions')) {
-      const { row, stamps } = decodeStamped('focusSessions', stored)
-      const kept = merged.get(row.id) ?? { row, stamps }
-      for (const [field, stamp] of Object.entries(stamps)) {
-        if (stamp <= kept.stamps[field]) continue
-        kept.row[field] = row[field]
-        kept.stamps[field] = stamp
-      }
-      merged.set(row.id, kept)
+      const sent = decodeStamped('focusSessions', stored)
+      merged.set(stored.id, mergeRows(merged.get(stored.id) ?? sent, sent))
     }
   }
   for (const { database } of devices) {

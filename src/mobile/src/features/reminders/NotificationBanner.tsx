@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/components'
+import { type Action, Banner } from '@/components'
 import { useServices } from '@/ports'
 import { useNotificationAccess } from './access'
 import type { Topic } from './notificationIds'
 
+interface Props {
+  topic: Topic
+  dismiss?: Action
+}
+
 /** Says so when the phone would withhold or delay a notification. */
-export function NotificationBanner({ topic }: { topic: Topic }) {
+export function NotificationBanner({ topic, dismiss }: Props) {
   const { t } = useTranslation()
   const { permissions } = useServices()
   const { permission, punctual } = useNotificationAccess()
@@ -21,6 +26,7 @@ export function NotificationBanner({ topic }: { topic: Topic }) {
         onPress: () =>
           void permissions.openSettings(denied ? 'notifications' : 'alarms'),
       }}
+      dismiss={dismiss}
     />
   )
 }

@@ -151,3 +151,34 @@ test('a task is linked from its detail or by search, and ticked without stopping
   await phone.button('No task').click()
   await expect(phone.button(/Link a task/)).toBeVisible()
 })
+
+test('two phones that both see a phase end count it once, and share its break', async ({
+  phone,
+  otherPhone,
+}) => {
+  const account = await phone.logIn()
+  await phone.button('Focus').click()
+  await phone.button('Start').click()
+  await holdClock(otherPhone.page, '10:00')
+  await otherPhone.logIn('new', account)
+  await otherPhone.button(/^Focus/).click()
+  /** Returning to the app syncs it. */
+  const comeBackTo = ({ page }, text) =>
+    expect(async () => {
+      await setLocked(page, true)
+      await setLocked(page, false)
+      await expect(face(page)).toHaveText(text, { timeout: 1000 })
+    }).toPass()
+  await holdClock(otherPhone.page, '10:05')
+  await comeBackTo(otherPhone, /^Work20:00/)
+
+  for (const { page } of [phone, otherPhone]) await holdClock(page, '10:26')
+  await expect(face(otherPhone.page)).toHaveText(/^Short break4:00/)
+  await otherPhone.button('Pause').click()
+  await comeBackTo(phone, 'Short break4:00Paused')
+  for (const each of [phone, otherPhone])
+    await expect(each.text('1 session today')).toBeVisible()
+  await expect
+    .poll(() => notificationsOn(phone.page).times('scheduled'))
+    .toEqual([])
+})

@@ -8,16 +8,17 @@ import { at, holdClock } from '../support/wallClock'
 
 const IN_TWO_HOURS = { time: '12:00', reminder: '1 hour before' }
 
-test.beforeEach(async ({ phone, page }) => {
-  await holdClock(page, '10:00')
-  await phone.logIn()
-})
+async function logInAtTen(phone) {
+  await holdClock(phone.page, '10:00')
+  return phone.logIn()
+}
 
 test('Acceptance 7: a reminder fires an hour before its deadline, unless the task is done first', async ({
   phone,
   page,
 }) => {
   const { popup, read, times } = notificationsOn(page)
+  await logInAtTen(phone)
   expect(await read('permission')).toBe('undetermined')
   for (const title of ['Call Dana', 'Post the parcel']) {
     await draftReminder(phone, title, IN_TWO_HOURS)
@@ -47,6 +48,7 @@ test('a past time gets a note, a refusal a banner, and a tap opens the task on a
 }) => {
   const { press, read, times } = notificationsOn(page)
   const banner = page.getByRole('alert')
+  await logInAtTen(phone)
   await press('Block')
   await draftReminder(phone, 'Call Dana', {
     time: '10:30',
@@ -77,4 +79,50 @@ test('a past time gets a note, a refusal a banner, and a tap opens the task on a
   await expect(phone.field('Title')).toHaveValue('Call Dana')
   await phone.button('Back').click()
   await expect(phone.heading('Capture')).toBeVisible()
+})
+
+test("Settings asks for permission, and a day's reminder follows a journey and a sign-out", async ({
+  browser,
+  baseURL,
+  watch,
+}) => {
+  // A context that names its time zone cannot change it.
+  const context = await browser.newContext({ baseURL, timezoneId: '' })
+  const page = await context.newPage()
+  const devtools = await context.newCDPSession(page)
+  const travelTo = (timezoneId) =>
+    devtools.send('Emulation.setTimezoneOverride', { timezoneId })
+  const expectScheduled = (...times) =>
+    expect
+      .poll(() => notificationsOn(page).times('scheduled'))
+      .toEqual(times.map(at))
+  const phone = watch(page)
+  await travelTo('Europe/London')
+  const account = await logInAtTen(phone)
+
+  await phone.button('Settings').click()
+  await phone.button('Notifications Not asked yet').click()
+  await expect(phone.button('Notifications Allowed')).toBeVisible()
+  await phone.button('Back').click()
+  await draftReminder(phone, 'Call Dana', {
+    day: 'Tomorrow',
+    reminder: '10 minutes before',
+  })
+  await expect(phone.text(/set for tomorrow, 08:50/)).toBeVisible()
+  await chooseReminder(phone, '1 day before')
+  await phone.save()
+  await expectScheduled()
+
+  // It is only 05:00 there, so 09:00 has yet to come.
+  await travelTo('America/New_York')
+  await holdClock(page, '10:01')
+  await expectScheduled('14:00')
+
+  await phone.button('Settings').click()
+  await phone.button('Sign out').click()
+  await page.getByRole('dialog').getByText('Sign out', { exact: true }).click()
+  await expectScheduled()
+  await phone.logIn('new', account)
+  await expectScheduled('14:00')
+  await context.close()
 })

@@ -25,14 +25,16 @@ const search = [
   ...queueChanges('entries', 'id', 'kind, title, body, tags, entryDate'),
   ...queueChanges('checklistItems', 'entryId', 'text'),
   ...queueChanges('recordings', 'entryId', 'transcript'),
+  // Stored in the order of the results, so a search reads straight through.
   `CREATE TABLE searchWords (
-    entryId TEXT PRIMARY KEY NOT NULL,
     kind TEXT NOT NULL,
     entryDate TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
-    words TEXT NOT NULL
-  )`,
-  'CREATE INDEX searchOrder ON searchWords (kind, entryDate, createdAt)',
+    entryId TEXT NOT NULL,
+    words TEXT NOT NULL,
+    PRIMARY KEY (kind, entryDate, createdAt, entryId)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX wordsOfEntry ON searchWords (entryId)',
 ]
 
 const dreamTags = [

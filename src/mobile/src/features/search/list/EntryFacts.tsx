@@ -1,23 +1,27 @@
+import type { Project } from '@voice-do-diary/core/model'
 import { termsIn } from '@voice-do-diary/core/search'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Badge, Icon, Text } from '@/components'
-import { ProjectMark, projectOf, useProjects } from '@/features/projects'
+import { ProjectMark, projectOf } from '@/features/projects'
 import { AudioLength } from '@/features/recordings'
 import { useFormat } from '@/i18n'
+import { useTheme } from '@/theme'
 import type { ListedEntry } from './listItems'
 
-interface Props extends ListedEntry {
+export interface RowProps extends ListedEntry {
+  projects: Project[]
   now: number
 }
 
 /** The last line of a row. */
-export function EntryFacts(props: Props) {
+export function EntryFacts(props: RowProps) {
   const { t } = useTranslation()
+  const { largeText } = useTheme()
   const { kind, itemCount, itemsDone, audioSec, conflictOf } = props.entry
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, largeText && styles.spread]}>
       {kind === 'diary' || kind === 'dream' ? (
         <JournalTime {...props} />
       ) : (
@@ -38,10 +42,10 @@ export function EntryFacts(props: Props) {
   )
 }
 
-function Filing({ entry, now }: Props) {
+function Filing({ entry, projects, now }: RowProps) {
   const { t } = useTranslation()
   const format = useFormat()
-  const project = projectOf(useProjects(), entry.projectId)
+  const project = projectOf(projects, entry.projectId)
 
   function when() {
     const { kind, status, deadline, createdAt } = entry
@@ -60,7 +64,7 @@ function Filing({ entry, now }: Props) {
   )
 }
 
-function JournalTime({ entry, match, now }: Props) {
+function JournalTime({ entry, match, now }: RowProps) {
   const { t } = useTranslation()
   const format = useFormat()
   const time = format.time(entry.createdAt, entry.utcOffsetMin)
@@ -72,7 +76,7 @@ function JournalTime({ entry, match, now }: Props) {
   return <Fact text={mood ? `${when} · ${t(`journal.moods.${mood}`)}` : when} />
 }
 
-function DreamBadges({ entry, match }: Props) {
+function DreamBadges({ entry, match }: RowProps) {
   const { t } = useTranslation()
   return (
     <>
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
     columnGap: 7,
     rowGap: 4,
   },
+  spread: { columnGap: 12 },
   fact: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list'
+import type { Project } from '@voice-do-diary/core/model'
 import { memo, useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
@@ -14,9 +15,11 @@ import { keyOf, type ListItem, shapeOf } from './listItems'
 
 // Holding the first row in place would hide a new entry above it.
 const UNANCHORED = { disabled: true }
+const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 10 }
 
 interface Props {
   items: ListItem[]
+  projects: Project[]
   /** A new subject starts from the top. */
   subject: string
   onEndReached: () => void
@@ -24,6 +27,7 @@ interface Props {
 
 export const EntryList = memo(function EntryList({
   items,
+  projects,
   subject,
   onEndReached,
 }: Props) {
@@ -39,7 +43,7 @@ export const EntryList = memo(function EntryList({
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
       item.type === 'entry' ? (
-        <EntryPreview entry={item.entry} match={item.match} now={now} />
+        <EntryPreview {...item} projects={projects} now={now} />
       ) : (
         <SectionLabel>
           {item.type === 'day'
@@ -47,7 +51,7 @@ export const EntryList = memo(function EntryList({
             : t(`search.found.${item.kind}`, { count: item.count })}
         </SectionLabel>
       ),
-    [format, now, t]
+    [format, now, projects, t]
   )
 
   return (
@@ -59,7 +63,9 @@ export const EntryList = memo(function EntryList({
       keyExtractor={keyOf}
       getItemType={shapeOf}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
+      // Each page takes longer to read than the last, so it is asked for sooner.
+      onEndReachedThreshold={items.length / 16}
+      overrideProps={WHOLE_SCREEN_AT_ONCE}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}

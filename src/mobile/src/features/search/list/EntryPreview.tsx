@@ -13,8 +13,7 @@ import {
   Touchable,
 } from '@/components'
 import { themedStyles, typeStyle, useTheme } from '@/theme'
-import { EntryFacts } from './EntryFacts'
-import type { ListedEntry } from './listItems'
+import { EntryFacts, type RowProps } from './EntryFacts'
 
 const SOURCE_ICONS = { item: 'list-checks', transcript: 'mic' } as const
 
@@ -25,11 +24,8 @@ function emblemOf({ kind, mood, lucid }: Entry): Emblem {
   return KIND_EMBLEMS[kind]
 }
 
-export function EntryPreview({
-  entry,
-  match,
-  now,
-}: ListedEntry & { now: number }) {
+export function EntryPreview(props: RowProps) {
+  const { entry, match } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const styles = useStyles()
@@ -83,7 +79,7 @@ export function EntryPreview({
             />
           </View>
         )}
-        <EntryFacts entry={entry} match={match} now={now} />
+        <EntryFacts {...props} />
       </View>
     </Touchable>
   )

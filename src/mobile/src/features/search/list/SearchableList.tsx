@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { announce, EmptyState } from '@/components'
 import type { PagedRows } from '@/db/paging'
+import { useProjects } from '@/features/projects'
 import type { SearchedKind } from '../readResults'
 import { useSearch } from '../useSearch'
 import { EntryList } from './EntryList'
@@ -26,6 +27,7 @@ export function SearchableList({
   empty,
 }: Props) {
   const { t } = useTranslation()
+  const projects = useProjects()
   const { results, slow } = useSearch(query, kind)
   const { rows, loadMore } = results ?? list
 
@@ -62,6 +64,7 @@ export function SearchableList({
   return (
     <EntryList
       items={rows}
+      projects={projects}
       subject={`${filter}/${query}`}
       onEndReached={loadMore}
     />

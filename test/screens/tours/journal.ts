@@ -1,5 +1,3 @@
-import { runSql } from '../../support/runSql'
-
 export async function tour(phone, shot) {
   await phone.logIn('new')
   await phone.openTab('Journal')
@@ -10,8 +8,7 @@ export async function tour(phone, shot) {
   await shot('no-dreams')
 
   await phone.logIn('free')
-  await runSql(
-    phone.page,
+  await phone.sql(
     "UPDATE entries SET title = ?, tags = ? WHERE title LIKE 'The exam%'",
     [
       'The exam on the night train to the coast, where every teacher I ever had was waiting in a different carriage with a form',
@@ -22,6 +19,7 @@ export async function tour(phone, shot) {
       ),
     ]
   )
+  await phone.restart()
   await phone.openTab('Journal')
   await phone.heading('Yesterday').waitFor()
   await shot('diary')
@@ -32,9 +30,9 @@ export async function tour(phone, shot) {
   await phone.button(/^Flying/).waitFor({ state: 'hidden' })
   await shot('tagged')
   await phone.checkbox('Lucid').click()
-  await phone.button('Show all dreams').waitFor()
+  await phone.button('Show all').waitFor()
   await shot('no-lucid')
-  await phone.button('Show all dreams').click()
+  await phone.button('Show all').click()
   await phone.button('Search journal').click()
   await phone.page.getByRole('searchbox').fill('library')
   await phone.heading('1 dream').waitFor()

@@ -1,5 +1,3 @@
-import { runSql } from '../../support/runSql'
-
 export async function tour(phone, shot) {
   const search = phone.page.getByRole('searchbox')
   await phone.logIn('new')
@@ -8,8 +6,7 @@ export async function tour(phone, shot) {
   await shot('empty')
 
   await phone.logIn('free')
-  await runSql(
-    phone.page,
+  await phone.sql(
     "UPDATE entries SET title = ?, conflictOf = id WHERE title LIKE 'Lecture%'",
     [
       'Lecture 7: what sleep does for memory, why cramming through the night fails, and which chapters to read before Thursday.',

@@ -14,9 +14,11 @@ import {
 import { EmailForm, useSignInStore } from '@/features/auth'
 import { PasskeySignIn } from '@/features/passkeys'
 import type { RouteProps } from '@/navigation'
+import { useTheme } from '@/theme'
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
   const { t } = useTranslation()
+  const { largeText } = useTheme()
   // Someone who is still signed in has come to renew an expired sign-in.
   const { signIn, erased } = useStore(useSignInStore().state)
   return (
@@ -37,11 +39,13 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
           <Text color="inkSoft" centered style={styles.tagline}>
             {t(signIn ? 'auth.renew' : 'auth.tagline')}
           </Text>
-          <View style={styles.kinds}>
-            {Object.values(KIND_EMBLEMS).map((emblem) => (
-              <Tile key={emblem.icon} {...emblem} />
-            ))}
-          </View>
+          {!largeText && (
+            <View style={styles.kinds}>
+              {Object.values(KIND_EMBLEMS).map((emblem) => (
+                <Tile key={emblem.icon} {...emblem} />
+              ))}
+            </View>
+          )}
         </View>
         <EmailForm
           initial={signIn?.user.email}

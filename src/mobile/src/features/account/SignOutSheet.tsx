@@ -10,6 +10,7 @@ import { useOnlyHere } from './useOnlyHere'
 
 /** A slow server must not keep anyone signed in. */
 const SYNC_PATIENCE = 5 * SECOND
+const DOUBLE_TAP = SECOND / 2
 
 /** Tries one last sync. True until it ends or has taken too long. */
 function useLastSync(): boolean {
@@ -24,6 +25,16 @@ function useLastSync(): boolean {
   return syncing
 }
 
+/** False for a moment after `step` changes. */
+function useSettled(step: string): boolean {
+  const [settled, setSettled] = useState(step)
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(step), DOUBLE_TAP)
+    return () => clearTimeout(timer)
+  }, [step])
+  return settled === step
+}
+
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
   const session = useSession()
@@ -31,6 +42,8 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const onlyHere = useOnlyHere()
   const syncing = useLastSync()
   const [data, setData] = useState<'keep' | 'remove'>('keep')
+  // The step that erases can slide under the second half of a double tap.
+  const settled = useSettled(data)
   const leaving = useSubmission({
     mutationFn: () => signOut(session, signIns, data),
     onError: (error) => session.services.log.failure('sign out', error),
@@ -82,14 +95,12 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
       {standing()}
       <FieldError message={leaving.error && t('account.signOutFailed')} />
       <Button
-        key={data}
         look={data === 'keep' ? 'filled' : 'danger'}
         label={t(`account.${data}.confirm`)}
-        disabled={waiting}
+        disabled={waiting || !settled}
         busy={leaving.isPending}
         onPress={leaving.mutate}
       />
-      {/* Both steps keep this button in one place, so a double tap erases nothing. */}
       <Button
         look="neutral"
         label={t(`account.${data}.instead`)}

@@ -1,3 +1,4 @@
+import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -19,9 +20,10 @@ const GIGABYTE = 1e9
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
   const { progress, outcome, failed, shareFailed, start, share } = useExport()
+  // Measuring reads every row, so it happens once each time the sheet opens.
   const size = useLiveQuery({
-    key: ['exportSize'],
-    tables: ['entries', 'recordings', 'audioFiles'],
+    key: ['exportSize', useId()],
+    tables: [],
     read: measureExport,
   })
   const written = outcome?.status === 'written' ? outcome : null

@@ -71,7 +71,7 @@ export function FocusSettings() {
       <NumberRow
         name="sessionsBeforeLong"
         icon="repeat"
-        presets={[2, 3, 4, 6, 8]}
+        presets={[2, 3, 4, 5, 6]}
       />
     </Card>
   )

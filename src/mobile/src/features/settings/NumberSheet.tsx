@@ -11,7 +11,7 @@ import {
   type SheetProps,
   Text,
 } from '@/components'
-import { themedStyles } from '@/theme'
+import { themedStyles, useTheme } from '@/theme'
 
 interface Props extends SheetProps {
   initial: number
@@ -34,6 +34,7 @@ export function NumberSheet({
 }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { largeText } = useTheme()
   // Quick taps must build on each other, not on what the database last said.
   const [value, setValue] = useState(initial)
 
@@ -54,7 +55,12 @@ export function NumberSheet({
           onPress={() => choose(value - 1)}
           style={styles.step}
         />
-        <Text variant="title" tabular centered style={styles.value}>
+        <Text
+          variant={largeText ? 'subheading' : 'title'}
+          tabular
+          centered
+          style={styles.value}
+        >
           {describe(value)}
         </Text>
         <IconButton
@@ -90,7 +96,7 @@ export function NumberSheet({
 
 const useStyles = themedStyles((colors) => ({
   stepper: { paddingVertical: 14, flexDirection: 'row', alignItems: 'center' },
-  step: { width: 52, height: 52, backgroundColor: colors.brandTint },
+  step: { width: 48, height: 48, backgroundColor: colors.brandTint },
   value: { flex: 1 },
   presets: { justifyContent: 'center' },
 }))

@@ -1,5 +1,6 @@
 export * from './deadline/wallClock'
 export * from './kind/findCue'
+export * from './language/wordClass'
 export * from './sortTranscript'
 export type * from './types'
 export * from './utterance'

@@ -1,5 +1,6 @@
 import { LIMITS } from '../model'
 import { cutText } from '../text'
+import { hasTime } from '../time'
 import { findCue } from './kind/findCue'
 import { REMINDER_REQUESTS } from './lexicon/taskCues'
 import { saysLucid } from './presets/lucid'
@@ -8,7 +9,6 @@ import { readUtterance, type Utterance } from './utterance'
 import { fitLine } from './wording/fitTitle'
 import { storyTitle } from './wording/storyTitle'
 import { wordTask } from './wording/wordTask'
-import { hasTime } from '../time'
 
 function taskFields(utterance: Utterance) {
   const { words, when, priority } = utterance

@@ -1,7 +1,7 @@
 import { findDeadline, type SpokenDeadline } from './deadline/findDeadline'
+import { pastOpenings, withoutHesitations } from './language/fillers'
 import { splitWords, without, type Word } from './language/words'
 import { NOTE_LABELS } from './lexicon/journalCues'
-import { HESITATIONS, OPENINGS } from './lexicon/smallWords'
 import { findPriority, type SpokenPriority } from './presets/priority'
 import { findProject, type SpokenProject } from './presets/project'
 import type { SortInput } from './types'
@@ -17,15 +17,8 @@ export interface Utterance {
   project: SpokenProject | null
 }
 
-/** Capitals make a name of it, as in "the ER". */
-const isHesitation = ({ key, text }: Word) =>
-  HESITATIONS.has(key) && text !== text.toUpperCase()
-
-const pastOpenings = (words: Word[]) => words.slice(OPENINGS.skip(words, 0))
-
 export function readUtterance(input: SortInput): Utterance {
-  const heard = splitWords(input.text)
-  const fluent = without(heard, heard.filter(isHesitation))
+  const fluent = withoutHesitations(splitWords(input.text))
   const project = findProject(fluent, input.projects ?? [])
   const words = pastOpenings(without(fluent, project?.words ?? []))
   const when = findDeadline(words, input)

@@ -65,12 +65,20 @@ export function findDeadline(
   { now, timeZone }: Pick<SortInput, 'now' | 'timeZone'>
 ): SpokenDeadline | null {
   const present = { ...wallTimeAt(now, timeZone), now, timeZone }
-  const chosen = chooseMentions(findMentions(words, present.day, timeZone))
+  const mentions = findMentions(words, present.day, timeZone)
+  const chosen = chooseMentions(mentions)
   if (chosen.length === 0) return null
   const when = merged(chosen)
   chosen.sort((a, b) => a.from - b.from)
+  // "Call Mum on Monday and Dad on Tuesday" would mislead with one day gone.
+  const taken = new Set(chosen)
+  const rivals = new Set(
+    mentions.filter((mention) => !taken.has(mention)).map(({ role }) => role)
+  )
   const said = chosen.flatMap(({ from, to, role }) =>
-    role === 'topic' ? [] : words.slice(from, to)
+    role === 'topic' || (from > 0 && rivals.has(role))
+      ? []
+      : words.slice(from, to)
   )
   const saysMore = when.loose || when.repeats || (when.partOfDay && !when.clock)
   return {

@@ -101,7 +101,10 @@ function readRun(
       break
     run = { ...run, ...part }
   }
-  return run
+  // "Tomorrow at", with the time still to be said.
+  const isUnfinished =
+    run?.to === words.length - 1 && /^(at|by)$/.test(keyAt(words, run.to))
+  return isUnfinished ? { ...run, to: words.length } : run
 }
 
 function roleOf(
@@ -111,6 +114,7 @@ function roleOf(
 ): Mention['role'] | null {
   const first = keyAt(words, from)
   const before = words[from - 1]?.pause ? '' : keyAt(words, from - 1)
+  if (keyAt(words, to) === 'reminder') return 'time'
   if (DISMISSALS.test(before) || keyAt(words, to) === 'ago') return null
   if (first === 'from' && !clock) return null
   const isPossessive =

@@ -1,6 +1,6 @@
 import { endsPhrase } from '../language/grammar'
 import { phrases } from '../language/phrases'
-import type { Word } from '../language/words'
+import { keyAt, type Word } from '../language/words'
 import type { Reader, When } from './reading'
 
 const PART = 'morning|afternoon|evening|night'
@@ -40,7 +40,9 @@ export const readPartOfDay: Reader = ({ words, today, continues }, at) => {
 /** "Every morning", "daily", but not "the weekly report". */
 export const readRepeat: Reader = ({ words }, at) => {
   if (REPEAT_ADVERBS.startAt(words, at))
-    return endsPhrase(words, at + 1) ? { repeats: true, to: at + 1 } : null
+    return endsPhrase(words, at + 1) || keyAt(words, at + 1) === 'reminder'
+      ? { repeats: true, to: at + 1 }
+      : null
   const said = words.slice(at, at + REPEATS.lengthAt(words, at))
   if (said.length === 0) return null
   const namesPart = said.some(({ key }) => PART.split('|').includes(key))

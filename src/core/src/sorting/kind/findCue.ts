@@ -10,6 +10,7 @@ import { opensWithDay, tellsDay, tellsDream } from './journal'
 import {
   asksForTask,
   givesCommand,
+  givesCommandLater,
   mentionsRequest,
   namesAppointment,
   namesChore,
@@ -59,6 +60,7 @@ const CUES: Cue[] = [
   { name: 'dream told', kind: 'dream', explicit: true, isIn: tellsDream },
   { name: 'late request', kind: 'task', isIn: mentionsRequest },
   { name: 'day opened', kind: 'diary', isIn: opensWithDay },
+  { name: 'late command', kind: 'task', isIn: givesCommandLater },
   { name: 'need', kind: 'task', isIn: statesNeed },
   { name: 'thing due', kind: 'task', isIn: namesThingDue },
   { name: 'day told', kind: 'diary', isIn: tellsDay },

@@ -10,6 +10,7 @@ import {
   RECORD_VERBS,
   WAKING_DREAMS,
 } from '../lexicon/journalCues'
+import { DETERMINERS } from '../lexicon/smallWords'
 import type { Utterance } from '../utterance'
 
 /** A dream first mentioned later than this is an aside in some other story. */
@@ -19,7 +20,10 @@ const DAY_REACH = 25
 export function tellsDream({ words }: Utterance): boolean {
   const opening = words.slice(0, DREAM_REACH)
   const mentions = DREAM_TELLINGS.findIn(opening)
-  const to = DREAM_OPENINGS.lengthAt(opening, 0)
+  const isHeading =
+    keyAt(opening, 0) === 'dream' &&
+    (opening[0]?.pause || DETERMINERS.has(keyAt(opening, 1)))
+  const to = isHeading ? 1 : DREAM_OPENINGS.lengthAt(opening, 0)
   if (to) mentions.push({ from: 0, to })
   const waking = WAKING_DREAMS.findIn(opening)
   return mentions.some(
@@ -32,13 +36,19 @@ const isFirstPerson = ({ key }: Word) => FIRST_PERSON.has(key)
 
 /** "Today was long", "This morning I walked", "Feeling better". */
 export function opensWithDay({ words }: Utterance): boolean {
-  if (DIARY_OPENINGS.startAt(words, 0)) return true
+  const isHeading =
+    /^(diary|journal)$/.test(keyAt(words, 0)) &&
+    (words[0]?.pause || /^(i|today)$/.test(keyAt(words, 1)))
+  if (isHeading || DIARY_OPENINGS.startAt(words, 0)) return true
   const at = RECENT_TIMES.skip(words, 0)
   const story = firstSentence(words.slice(at, at + DAY_REACH))
-  if (!at || !story.some(isFirstPerson)) return false
+  if (!at) return false
+  const isPersonal = story.some(isFirstPerson)
   const looksAhead = /^(have|am|will|want|plan)$/.test(keyAt(story, 1))
   return (
-    story.some(({ key }) => isPast(key)) ||
+    story.some(
+      ({ key }) => isPast(key) && (isPersonal || !RECORD_VERBS.has(key))
+    ) ||
     (keyAt(story, 0) === 'i' && !looksAhead)
   )
 }

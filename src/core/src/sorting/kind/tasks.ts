@@ -1,4 +1,10 @@
-import { isPast, isSmallWord, startsCommand } from '../language/grammar'
+import {
+  isPast,
+  isSmallWord,
+  isVerb,
+  startsCommand,
+  startsUnannounced,
+} from '../language/grammar'
 import { firstSentence, keyAt, type Word } from '../language/words'
 import { SUBJECTS } from '../lexicon/smallWords'
 import {
@@ -10,13 +16,15 @@ import {
   INTENTIONS,
   NEEDS,
   OBLIGATIONS,
+  OCCASIONS,
   PLANS,
+  PROMISES,
   REMINDER_REQUESTS,
   TASK_LABELS,
   TASK_LIST_TARGETS,
   THINGS_DUE,
 } from '../lexicon/taskCues'
-import { FINITE_VERBS } from '../lexicon/verbs'
+import { ERRAND_VERBS, FINITE_VERBS, PLAIN_VERBS } from '../lexicon/verbs'
 import { isBareList, LIST_HEADINGS } from '../lists/findThings'
 import { namesGoods } from '../lists/splitGoods'
 import type { Utterance } from '../utterance'
@@ -71,17 +79,67 @@ export function givesCommand({ gist, when }: Utterance): boolean {
   return startsCommand(gist, lead)
 }
 
+/** "The trial ends on Friday, cancel it". */
+function startsAfterthought(words: Word[], at: number): boolean {
+  const [before, verb] = [keyAt(words, at - 1), keyAt(words, at)]
+  return (
+    (PLAIN_VERBS.has(verb) || ERRAND_VERBS.has(verb)) &&
+    !/^(read|put)$/.test(verb) &&
+    (before === 'so' ||
+      Boolean(words[at - 1]?.pause) ||
+      (/^(it|them)$/.test(keyAt(words, at + 1)) &&
+        !isSmallWord(before) &&
+        !FINITE_VERBS.has(before) &&
+        before !== 'can'))
+  )
+}
+
+/** "When I get home water the plants". */
+export function givesCommandLater({ gist, when }: Utterance): boolean {
+  if (gist.length > ONE_BREATH) return false
+  const isPromised = PROMISES.findIn(gist).some(({ to }) =>
+    startsCommand(gist, to)
+  )
+  if (
+    when &&
+    (isPromised || gist.some((_, at) => startsAfterthought(gist, at)))
+  )
+    return true
+  if (!OCCASIONS.startAt(gist, 0)) return false
+  const at = gist.findIndex(
+    ({ key }, at) =>
+      at > 1 &&
+      isVerb(key) &&
+      (gist[at - 1]?.pause || startsUnannounced(gist, at))
+  )
+  return (
+    at > 0 &&
+    !gist.some(({ key }) => isPast(key)) &&
+    !isStatement(
+      gist.slice(at, at + FEW_WORDS).filter(({ key }) => key !== 'it')
+    )
+  )
+}
+
 /** "We're out of milk", "The tap is dripping so I need to call someone". */
 export function statesNeed({ gist }: Utterance): boolean {
   if (isBareList(gist)) return true
-  const at = NEEDS.lengthAt(gist, 0)
-  if (at) {
-    const needed = firstSentence(gist.slice(at, at + FEW_WORDS))
+  const isNeeded = NEEDS.findIn(gist).some(({ from, to }) => {
+    const needed = firstSentence(gist.slice(to, to + FEW_WORDS))
+    if (from > 0)
+      return (
+        gist.length <= ONE_BREATH &&
+        /^(i|im|we|were)$/.test(keyAt(gist, from)) &&
+        namesGoods(needed.slice(0, 2))
+      )
     return (
       namesGoods(needed) ||
-      (keyAt(gist, at - 1) === 'need' && !isStatement(needed))
+      (keyAt(gist, to - 1) === 'need' &&
+        needed.length < FEW_WORDS - 1 &&
+        !isStatement(needed))
     )
-  }
+  })
+  if (isNeeded) return true
   return (
     gist.length <= ONE_BREATH &&
     [...OBLIGATIONS.findIn(gist), ...TASK_LABELS.findIn(gist)].some(

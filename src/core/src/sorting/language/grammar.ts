@@ -4,15 +4,20 @@ import {
   CONJUNCTIONS,
   DETERMINERS,
   OBJECT_PRONOUNS,
+  PARTICLES,
+  PEOPLE,
   PREPOSITIONS,
   SUBJECTS,
 } from '../lexicon/smallWords'
 import {
+  COMMAND_PHRASES,
+  ERRAND_VERBS,
   FINITE_VERBS,
   IRREGULAR_PASTS,
   NOT_COMMANDS,
   NOUN_LIKE_VERBS,
   PLAIN_VERBS,
+  PLURAL_VERBS,
 } from '../lexicon/verbs'
 import { firstSentence, keyAt, type Word } from './words'
 
@@ -71,9 +76,18 @@ function opensWithSubject(clause: Word[]): boolean {
       return false
     if (DETERMINERS.has(key) && !PREPOSITIONS.has(keyAt(clause, at - 1)))
       return false
-    if (['to', 'and'].includes(key) && isVerb(keyAt(clause, at + 1)))
+    const next = keyAt(clause, at + 1)
+    if (['to', 'and'].includes(key) && (isVerb(next) || next === 'have'))
       return false
     if (FINITE_VERBS.has(key) && at + 1 < clause.length) return true
+    if (/^(can|may)$/.test(key) && next === 'be') return true
+    if (
+      PLURAL_VERBS.has(key) &&
+      isPlural(keyAt(clause, at - 1)) &&
+      next &&
+      !takesObject(clause, at)
+    )
+      return true
     if (at <= 2 && isPast(key) && endsPhrase(clause, at + 1)) return true
   }
   return false
@@ -95,15 +109,47 @@ function looksLikeCommand(clause: Word[]): boolean {
 
 export function startsCommand(words: Word[], at: number): boolean {
   if (NOT_COMMANDS.startAt(words, at)) return false
+  if (COMMAND_PHRASES.startAt(words, at)) return true
   const clause = firstSentence(words.slice(at, at + LONGEST_SUBJECT))
   const verb = keyAt(clause, 0)
+  // Only "is" or the like turns one of these into a noun: "Pay day is Friday".
   if (PLAIN_VERBS.has(verb))
-    return !opensWithSubject(
-      clause
-        .slice(0, 4)
-        .filter(({ key }) => !isPast(key) || FINITE_VERBS.has(key))
+    return !(
+      clause.slice(1, 3).some(({ key }) => /^(is|are|was|were)$/.test(key)) &&
+      opensWithSubject(clause)
     )
   return NOUN_LIKE_VERBS.has(verb)
     ? !opensWithSubject(clause)
     : looksLikeCommand(clause)
+}
+
+export function takesObject(words: Word[], at: number): boolean {
+  const next = keyAt(words, at + 1)
+  return (
+    !words[at]?.pause &&
+    (DETERMINERS.has(next) || PARTICLES.has(next) || PEOPLE.has(next))
+  )
+}
+
+/** With no pause to go by, the verb must be unmistakable: "… the bank pay rent". */
+export function startsUnannounced(words: Word[], at: number): boolean {
+  const [before, verb, next] = [
+    keyAt(words, at - 1),
+    keyAt(words, at),
+    keyAt(words, at + 1),
+  ]
+  if (
+    (isSmallWord(before) && !PARTICLES.has(before)) ||
+    FINITE_VERBS.has(before)
+  )
+    return false
+  if (!next || words[at]?.pause) return false
+  return (
+    PLAIN_VERBS.has(verb) ||
+    takesObject(words, at) ||
+    (ERRAND_VERBS.has(verb) &&
+      !isSmallWord(next) &&
+      !PLAIN_VERBS.has(next) &&
+      !ERRAND_VERBS.has(next))
+  )
 }

@@ -38,6 +38,10 @@ const NUMBERS = new Map([
   ...named('twentieth thirtieth', 20, 10, true),
 ])
 
+export function isNumber(key: string): boolean {
+  return NUMBERS.has(key) || /\d/.test(key)
+}
+
 /** Reads "23", "23rd", "1.5", "forty five" or "twenty third". */
 export function readNumber(words: Word[], at: number): SpokenNumber | null {
   const key = keyAt(words, at)

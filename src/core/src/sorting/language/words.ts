@@ -16,6 +16,7 @@ export interface Word {
 const LETTER = String.raw`[^\s\0!"&'()*,\-./:;<=>?[\]{|}«»¿¡\u2010-\u2027、。，！？]`
 const WORD = new RegExp(
   [
+    String.raw`(?:https?://|www\.)[\w\-./?=&%#~+:]*[\w/]`,
     String.raw`\d{4}-\d\d-\d\d`,
     // The digits of "3pm", so that it reads like "3 pm".
     String.raw`\d{1,2}(?:[:.]?\d\d)?(?=[ap]m?\b)`,
@@ -43,9 +44,19 @@ function pauseAfter({ key, text, trail }: Word, next?: Word): Word['pause'] {
   return /[,;:—–、，]|\s[-/]/.test(marks) ? 'comma' : null
 }
 
+/** The "2." that starts a line of a typed list. */
+function isListMarker(text: string, written: string, start: number): boolean {
+  const startsLine =
+    start === 0
+      ? written === '1' && text.includes('\n')
+      : text[start - 1] === '\n'
+  return startsLine && /^\d\d?[.)] /.test(text.slice(start, start + 4))
+}
+
 export function splitWords(text: string): Word[] {
   const words: Word[] = []
   for (const { 0: written, index: start } of text.matchAll(WORD)) {
+    if (isListMarker(text, written, start)) continue
     const previous = words.at(-1)
     const gap = text.slice(previous?.end ?? 0, start)
     const opening = /["'“‘«([¿¡]{1,3}$/.exec(gap)?.[0] ?? ''
@@ -111,7 +122,7 @@ export function splitBefore(
 }
 
 /** Leaves "iPhone" and web or mail addresses as they are. */
-function capitalise(text: string): string {
+export function capitalise(text: string): string {
   return /^([a-z][A-Z]|https?:|www\.|[\w.]+@)/.test(text)
     ? text
     : text.charAt(0).toUpperCase() + text.slice(1)

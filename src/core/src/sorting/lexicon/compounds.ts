@@ -27,6 +27,7 @@ export const COMPOUNDS = phrases(`
   chocolate|vanilla|carrot|ginger|cinnamon|pumpkin|oatmeal|pecan|rice|fish|crab|sponge ${CAKES}
   chocolate|vanilla|strawberry|mint|coffee|mango|pistachio? ice cream, ice lollies|pack|packs
   chocolate milk|chips|pudding|syrup, milk|mint chocolate, chocolate chip *, vanilla yogurt|yoghurt|sugar
+  ${anyOf(MEAT)}|cheese|egg|salad|veggie sandwich|sandwiches|pizza|tacos|sushi
   apple cider, cider|wine|rice vinegar, rice noodles|wine|pudding|flour|crackers|krispies
   coconut|tonic|soda water, coconut|salad cream, ginger ale|beer, egg noodles|whites|salad|mayo
   potato|tortilla|corn|pita|kale|banana|veggie chips, corn|flour tortillas|tortilla, corn syrup|flour|bread

@@ -26,7 +26,7 @@ export const DREAM_LABELS = phrases(`
 
 /** These tell a dream only as the first words. */
 export const DREAM_OPENINGS = phrases(`
-  ${DREAMT}, ${DREAM} about|where|that|i|in|again|with|we, dream of, i dream i|im|that|we|my
+  ${DREAMT}, dream|nightmare about|where|that|of|in|again|with|i|we|my, i dream i|im|that|we|my
   a|an|the|that? ${VERY} ${DREAMLIKE} ${DREAMLIKE}? ${DREAM}, false awakening, sleep paralysis again|last`)
 
 export const DREAM_TELLINGS = phrases(`
@@ -35,9 +35,9 @@ export const DREAM_TELLINGS = phrases(`
   i|ive? just|keep? had|having|have a|an|the|this|that|another|some|two? ${VERY} ${DREAMLIKE}? ${DREAMLIKE}? ${DREAM}
   i? had a|an|this *? *? dream, in my|the|this|that|one ${DREAMLIKE}? dream|nightmare
   i? woke|woken|awoke up? from a|an|the|this|my *? ${DREAM}
-  ${DREAM} where, ${DREAM} in which, ${DREAM} i had|was, ${DREAM} last night, last nights ${DREAM}
+  ${DREAM} where, ${DREAM} in which, ${DREAM} i had, ${DREAM} last night, last nights ${DREAM}
   the|this|my last|recent? dream was|started|began|ended|changed|shifted|involved|took
-  i? remember a|the|my|one dream, it was all|just|only? a dream, became|went|got fully? lucid`)
+  the|my dream last night was, i? remember a|the|my|one dream, it was all|just|only? a dream, became|went|got fully? lucid`)
 
 /** Dreams and nightmares that nobody had while asleep. */
 export const WAKING_DREAMS = phrases(`
@@ -49,10 +49,10 @@ export const WAKING_DREAMS = phrases(`
 /** What comes between the mention of a dream and what happened in it. */
 export const DREAM_LINKS = phrases(`
   that, where, about, of, in which, again, and, last night, lastnight, tonight, today
-  this morning, the other night, it was about`)
+  this morning, the other night, it was about, dream, nightmare`)
 
 export const DIARY_LABELS = phrases(`
-  dear diary|journal, diary|journal entry, for my|the diary|journal, gratitude journal|list|log`)
+  dear diary|journal,  diary|journal entry, for my|the diary|journal, gratitude journal|list|log`)
 
 /** These tell one's day only as the first words. */
 export const DIARY_OPENINGS = phrases(`

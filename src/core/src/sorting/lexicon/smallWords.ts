@@ -40,11 +40,19 @@ export const HESITATIONS = wordSet('um umm ummm uh uhh uhm er erm hmm hm ah')
 
 /** What people say before they get to the point. */
 export const OPENINGS = phrases(`
-  ok, okay, so, well, oh, hey, hi, yeah, yes, yep, alright, all right, right now?
-  and, also, then, anyway, actually, basically, honestly, just, please, pls, kindly
+  ok, okay, so, oh, ugh, wow, phew, omg, good morning, hey, hi, yeah, yes, yep, alright, all right, right now
+  and, but, also, then, anyway, actually, basically, honestly, just, please, pls, kindly
   lets see, let me see|think, you know, i mean, by the way, before i forget
   one more thing, another thing, quick one, hey|ok|okay? siri|alexa, hey|ok google
   can|could|would|will you, id|i would? like|want|need you to`)
+
+/** Openings, unless they describe what follows: "right front tyre". */
+export const LOOSE_OPENINGS = wordSet('well right now like first')
+
+/** Common words in other languages too, so they do not show that a text is English. */
+export const FOREIGN_LOOKALIKES = wordSet(`
+  a also am an are as at by come do for had has he her i im in is me no of on over
+  per plus post so to via was we will`)
 
 export const CLOSINGS = phrases(`
   please, thanks, thank you, cheers, ok, okay, thats it|all, as well, i think|guess`)

@@ -31,7 +31,7 @@ export const OBLIGATIONS = phrases(`
 
 /** An obligation in form only: "I have to say", "must have been". */
 export const FIGURES_OF_SPEECH = phrases(`
-  say, admit, confess, wonder, agree, be honest|nice|fine|the|a|an|about|around|enough|ok|okay
+  i|we|you|it|there|the, say, admit, confess, wonder, agree, be careful|aware|honest|nice|fine|the|a|an|about|around|enough|ok|okay
   have been|known|gone|done|left|said|seen|had|taken|fallen|dropped|slept`)
 
 /** These make a task only when a command follows. */
@@ -43,6 +43,16 @@ export const PLANS = phrases(
   'ill, i|we will, im|i am? going to, im? gonna, lets, we should|must'
 )
 
+/** Work taken on for someone else. */
+export const PROMISES = phrases(`
+  asked|asks|wants|needs|told|expects me to, i said|promised *? id, i told * id
+  i said|told|promised *? i would, i promised *? to`)
+
+/** These say when to do the command that follows them. */
+export const OCCASIONS = phrases(`
+  after, before, during, when|once|while|if i|im|we|it|its, once the, next time i|im
+  on the|my way, at lunch|work|home`)
+
 export const NEEDS = phrases(`
   i|we? ${REALLY} need, were|im|are|am? almost|nearly|all? out of
   we|i|were|im|weve|ive? are|am|have? running|run|ran out|low of|on, we are out of, were? low on`)
@@ -50,6 +60,11 @@ export const NEEDS = phrases(`
 export const THINGS_DUE = phrases(`
   is|are due|overdue, needs|need to be, has|have to be, needs a|an? new, deadline is|for
   needs|need fixing|cleaning|washing|replacing|renewing|paying|doing|changing|cutting|mowing|watering|servicing|signing|booking`)
+
+/** Left over when the date is taken from "…, it's due on Friday". */
+export const DUE_ASIDES = phrases(
+  'its|thats|theyre due, it|that|which is due, the? deadline is'
+)
 
 export const DUE_WORDS = wordSet('due deadline overdue')
 

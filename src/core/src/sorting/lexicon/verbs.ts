@@ -53,6 +53,17 @@ export const ERRAND_VERBS = wordSet(
   'call email text book clean wash fix return print feed walk order check'
 )
 
+/** Commands whose first word alone would not be one. */
+export const COMMAND_PHRASES = phrases(`
+  think about|of|through, have a look|word|chat|think|go, double|cross|fact|spell check
+  circle back, loop in, deep|spring clean, proof read, pre order|book, e mail, be at|ready|home
+  re send|book|order|read|write|run|check|schedule|submit|do|upload, wait for`)
+
+/** After a plural, these show that it was a subject: "Oil prices drive inflation". */
+export const PLURAL_VERBS = wordSet(`
+  take make drive reduce cause help tend need seem feel cost keep improve increase
+  affect vary depend matter`)
+
 /** Openings where the first word only looks like a command. */
 export const NOT_COMMANDS = phrases(`
   ${[...NOUN_LIKE_VERBS].join('|')} of|number|recommendation|idea|suggestion|tip|quality
@@ -74,11 +85,11 @@ export const FINITE_VERBS = wordSet(`
   needs lives works opens closes starts begins ends leaves arrives departs runs
   lasts expires includes contains requires uses keeps helps happens depends belongs
   recommends recommended suggests owes becomes gives allows causes improves reduces
-  increases weighs fell rose`)
+  increases weighs fell rose shows`)
 
 export const IRREGULAR_PASTS = wordSet(`
   was wasnt were werent had did didnt couldnt went got made took came saw met felt
   ate drank ran swam slept woke spent bought brought caught taught thought told said
   gave found lost won left kept sat stood spoke wrote drove rode flew fell broke
   began built sent paid heard held knew forgot sang drew threw wore hung became
-  chose grew sold lent hid used been`)
+  chose grew sold lent hid used been dreamt`)

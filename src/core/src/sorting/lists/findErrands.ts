@@ -1,14 +1,13 @@
-import { isSmallWord, isVerb, startsCommand } from '../language/grammar'
+import {
+  isVerb,
+  startsCommand,
+  startsUnannounced,
+  takesObject,
+} from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { firstSentence, keyAt, splitBefore, type Word } from '../language/words'
-import {
-  DETERMINERS,
-  OBJECT_PRONOUNS,
-  PARTICLES,
-  PEOPLE,
-} from '../lexicon/smallWords'
+import { OBJECT_PRONOUNS, PARTICLES } from '../lexicon/smallWords'
 import { OBLIGATIONS } from '../lexicon/taskCues'
-import { ERRAND_VERBS, FINITE_VERBS, PLAIN_VERBS } from '../lexicon/verbs'
 import { compoundJoints, namesGoods } from './splitGoods'
 import type { SpokenList } from './spokenList'
 
@@ -23,37 +22,6 @@ function joiningWords(words: Word[]): Set<Word> {
     [JOINERS, OBLIGATIONS]
       .flatMap((list) => list.findIn(words))
       .flatMap(({ from, to }) => words.slice(from, to))
-  )
-}
-
-function takesObject(words: Word[], at: number): boolean {
-  const next = keyAt(words, at + 1)
-  return (
-    !words[at]?.pause &&
-    (DETERMINERS.has(next) || PARTICLES.has(next) || PEOPLE.has(next))
-  )
-}
-
-/** With no pause to go by, the verb must be unmistakable: "… the bank pay rent". */
-function startsUnannounced(words: Word[], at: number): boolean {
-  const [before, verb, next] = [
-    keyAt(words, at - 1),
-    keyAt(words, at),
-    keyAt(words, at + 1),
-  ]
-  if (
-    (isSmallWord(before) && !PARTICLES.has(before)) ||
-    FINITE_VERBS.has(before)
-  )
-    return false
-  if (!next || words[at]?.pause) return false
-  return (
-    PLAIN_VERBS.has(verb) ||
-    takesObject(words, at) ||
-    (ERRAND_VERBS.has(verb) &&
-      !isSmallWord(next) &&
-      !PLAIN_VERBS.has(next) &&
-      !ERRAND_VERBS.has(next))
   )
 }
 

@@ -1,4 +1,4 @@
-import { isPast, isVerb, startsCommand } from '../language/grammar'
+import { isPast, isPlural, isVerb, startsCommand } from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { keyAt, splitBefore, type Word } from '../language/words'
 import { DESCRIPTIONS } from '../lexicon/goods'
@@ -13,7 +13,12 @@ import {
 } from '../lexicon/smallWords'
 import { LIST_NAMES } from '../lexicon/taskCues'
 import { ERRAND_VERBS, FINITE_VERBS, PLAIN_VERBS } from '../lexicon/verbs'
-import { compoundJoints, namesGoods, splitGoods } from './splitGoods'
+import {
+  compoundJoints,
+  isQuantity,
+  namesGoods,
+  splitGoods,
+} from './splitGoods'
 import type { SpokenList } from './spokenList'
 
 export const LIST_HEADINGS = phrases(`
@@ -24,20 +29,26 @@ const BUYING = phrases(`
 /** These take people and chores too, so what follows must include known goods. */
 const FETCHING = phrases(`
   get, grab, pick up, pickup, bring, take, fetch, collect, need, needs, add, out of, low on
-  store|shop|shops|supermarket|market|pharmacy|chemist|stop for`)
+  store|shop|shops|supermarket|market|pharmacy|chemist|stop for, stop|go|pop|swing by|at|to|into * for`)
 const LIST_MENTIONS = phrases(
   `${LIST_NAMES}? list|checklist, groceries, shopping, things|stuff to buy|get|pack|bring`
 )
 const LIST_TARGETS = phrases(
   'to|on|onto|in my|the|our|a? *? *? list|cart|basket'
 )
-const SEPARATORS = phrases('and, also, plus, then, oh, maybe, as well as')
+const TAKING_BACK = 'no wait|sorry, sorry? i mean'
+const RETRACTIONS = phrases(TAKING_BACK)
+const SEPARATORS = phrases(
+  `and, also, plus, then, oh, maybe, as well as, ${TAKING_BACK}`
+)
 const LONGEST_ITEM = 8
 
 /** One stretch between commas or "and"s: "batteries | for the remote". */
 interface Segment {
   thing: Word[]
   tail: Word[]
+  /** It takes back the thing before it: "no wait, oat milk". */
+  retracts: boolean
 }
 
 function startsTail(key: string): boolean {
@@ -66,15 +77,17 @@ function segmentsOf(words: Word[]): Segment[] {
           DESCRIPTIONS.has(keyAt(run, run.length - 1)) &&
           DESCRIPTIONS.has(keyAt(words, at + 1))
         ))
-  )
-    .map((run) => run.slice(SEPARATORS.skip(run, 0)))
-    .filter((run) => run.length > 0)
-    .map((run) => {
-      const at = run.findIndex((word) => tails.has(word))
-      return at < 0
-        ? { thing: run, tail: [] }
-        : { thing: run.slice(0, at), tail: run.slice(at) }
-    })
+  ).map((said) => {
+    const from = SEPARATORS.skip(said, 0)
+    const run = said.slice(from)
+    const found = run.findIndex((word) => tails.has(word))
+    const at = found < 0 ? run.length : found
+    return {
+      thing: run.slice(0, at),
+      tail: run.slice(at),
+      retracts: RETRACTIONS.occurIn(said.slice(0, from)),
+    }
+  })
 }
 
 function isThing(words: Word[]): boolean {
@@ -101,6 +114,25 @@ function isThing(words: Word[]): boolean {
   )
 }
 
+/** No list names every compound: "laptop backpack", "a lemon ginger cake". */
+function mayBeOneThing([
+  first = [],
+  second = [],
+  ...others
+]: Word[][]): boolean {
+  const end = keyAt(first, first.length - 1)
+  if (
+    !end ||
+    isPlural(end) ||
+    /^(milk|bread)$/.test(end) ||
+    isQuantity(second, 0)
+  )
+    return false
+  return (
+    others.length === 0 || (/^an?$/.test(keyAt(first, 0)) && first.length === 2)
+  )
+}
+
 /** Reads things from the first word on, until the talk turns to something else. */
 function readItems(words: Word[]): Word[][] {
   const segments = segmentsOf(words)
@@ -110,14 +142,20 @@ function readItems(words: Word[]): Word[][] {
   const items: Word[][] = []
   let openTail: Word[] = []
   let keepsTails = false
-  for (const { thing, tail } of segments) {
+  for (const { thing, tail, retracts } of segments) {
+    if (retracts) items.pop()
+    if (thing.length + tail.length === 0) continue
     const split = splitGoods(thing)
-    // Between commas, two goods in a row are more likely one that no list names.
-    const things = hasCommas && split.length === 2 ? [thing] : split
+    const things =
+      (hasCommas || segments.length === 1) && mayBeOneThing(split)
+        ? [thing]
+        : split
     const previous = openTail.at(-1) ?? items.at(-1)?.at(-1)
     const mayHaveEnded =
       openTail.length > 0 || /[.!?]/.test(previous?.trail ?? '')
-    if (things.length === 0 || !things.every(isThing)) break
+    const isCommand =
+      isVerb(keyAt(thing, 0)) && thing.length === 1 && keyAt(tail, 0) === 'it'
+    if (isCommand || things.length === 0 || !things.every(isThing)) break
     if (mayHaveEnded && !namesGoods(thing)) break
     items.at(-1)?.push(...openTail)
     keepsTails ||= openTail.length > 0
@@ -139,7 +177,7 @@ export function isBareList(words: Word[]): boolean {
   return (
     items.length > 1 &&
     !isPast(keyAt(words, 0)) &&
-    items.filter(namesGoods).length > items.length / 2
+    items.filter((item) => namesGoods(item.slice(-1))).length > items.length / 2
   )
 }
 
@@ -177,7 +215,9 @@ function firstItemAt(words: Word[], from: number): number {
 
 /** "Packing list for Rome: passport, charger". */
 function itemsAfterList(words: Word[]): SpokenList | null {
-  const mention = LIST_MENTIONS.findIn(words)[0]
+  const mention = LIST_MENTIONS.findIn(words)
+    .filter(({ to }) => !/^bags?$/.test(keyAt(words, to)))
+    .at(-1)
   if (!mention) return null
   const at = firstItemAt(words, mention.to)
   const headingEnd = at === mention.to + 1 ? mention.to : at
@@ -191,7 +231,10 @@ function itemsAfterList(words: Word[]): SpokenList | null {
 /** "Buy milk, eggs and bread". */
 function itemsAfterVerb(words: Word[]): SpokenList | null {
   for (const verbs of [BUYING, FETCHING]) {
-    const verb = verbs.findIn(words)[0]
+    // "When I get home" fetches nothing.
+    const verb = verbs
+      .findIn(words)
+      .find(({ to }) => !/^(home|back|there|in|to)$/.test(keyAt(words, to)))
     const items = verb
       ? readItems(words.slice(firstItemAt(words, verb.to)))
       : []

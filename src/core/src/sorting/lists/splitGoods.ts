@@ -1,4 +1,4 @@
-import { isPlural } from '../language/grammar'
+import { isPlural, isVerb } from '../language/grammar'
 import { readNumber } from '../language/numbers'
 import { keyAt, splitBefore, type Word } from '../language/words'
 import { COMPOUNDS } from '../lexicon/compounds'
@@ -40,7 +40,7 @@ export function compoundJoints(words: Word[]): Set<number> {
   return joints
 }
 
-function isQuantity(words: Word[], at: number): boolean {
+export function isQuantity(words: Word[], at: number): boolean {
   const key = keyAt(words, at)
   return (
     QUANTITY_WORDS.has(key) ||
@@ -67,8 +67,9 @@ function startsItem(words: Word[], at: number, run: Word[]): boolean {
     !isIn(PEOPLE, previous) &&
     !/['’]/.test(words[at - 1]?.text ?? '')
   if (!namesGoods(run.slice(-1)) && !plural) return false
-  if (isQuantity(words, at)) return at + 1 < words.length
-  if (isIn(GOODS, key)) return true
+  if (isQuantity(words, at))
+    return at + 1 < words.length && !(isVerb(previous) && key === 'the')
+  if (isIn(GOODS, key) || COMPOUNDS.startAt(words, at)) return true
   if (isIn(GOODS_ENDINGS, key)) return plural && namesGoods(run.slice(-1))
   // An unknown word describes the goods after it, or else ends those before it.
   return (

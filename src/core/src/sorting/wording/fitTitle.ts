@@ -1,7 +1,13 @@
 import { LIMITS } from '../../model'
 import { singleLine } from '../../text'
 import { isSmallWord } from '../language/grammar'
-import { asLine, firstSentence, keyAt, type Word } from '../language/words'
+import {
+  asLine,
+  capitalise,
+  firstSentence,
+  keyAt,
+  type Word,
+} from '../language/words'
 import {
   CLAUSE_OPENERS,
   CONJUNCTIONS,
@@ -13,7 +19,9 @@ import { FINITE_VERBS } from '../lexicon/verbs'
 
 /** The first characters that fit, for text that has no word to end at. */
 export function fitLine(text: string): string {
-  return singleLine(singleLine(text).slice(0, LIMITS.suggestedTitle))
+  return singleLine(
+    capitalise(singleLine(text)).slice(0, LIMITS.suggestedTitle)
+  )
 }
 
 function leavesHanging(key: string): boolean {

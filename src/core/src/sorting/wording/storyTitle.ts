@@ -1,5 +1,5 @@
 import type { EntryKind } from '../../model'
-import { type Phrases, phrases } from '../language/phrases'
+import { phrases } from '../language/phrases'
 import { asLine, keyAt, type Word } from '../language/words'
 import {
   DIARY_LABELS,
@@ -9,29 +9,40 @@ import {
   DREAM_TELLINGS,
   NOTE_LABELS,
 } from '../lexicon/journalCues'
-import { OPENINGS, PREPOSITIONS } from '../lexicon/smallWords'
+import { PREPOSITIONS } from '../lexicon/smallWords'
 import { titleWords } from './fitTitle'
 import { pastLeadIns } from './leadIns'
 
-type StoryKind = Exclude<EntryKind, 'task'>
-
-const LEAD_INS: Record<StoryKind, Phrases[]> = {
-  note: [OPENINGS, NOTE_LABELS],
-  diary: [OPENINGS, DIARY_LABELS],
-  dream: [OPENINGS, DREAM_LABELS, DREAM_OPENINGS, DREAM_TELLINGS, DREAM_LINKS],
-}
+const DREAM_LEAD_INS = [
+  DREAM_LABELS,
+  DREAM_OPENINGS,
+  DREAM_TELLINGS,
+  DREAM_LINKS,
+]
 const DREAMER = phrases('i was|am, im, we were|are')
 
-/** "I was flying" reads as "Flying", but "I was a horse" needs its subject. */
-function pastDreamer(words: Word[]): Word[] {
-  const at = DREAMER.lengthAt(words, 0)
+/** What happened in a dream, past the words that say it was one. */
+function dreamScene(words: Word[]): Word[] {
+  let from = words.length - pastLeadIns(words, DREAM_LEAD_INS).length
+  if (!words.slice(0, from).some(({ key }) => /^(dre|night)/.test(key)))
+    from = 0
+  // A cue such as "I dream I" ends with the first word of the scene.
+  if (/^(i|im|we|my)$/.test(keyAt(words, from - 1))) from--
+  // "I was flying" reads as "Flying", but "I was a horse" needs its subject.
+  const at = from + DREAMER.lengthAt(words, from)
   const next = keyAt(words, at)
   const standsAlone =
     /ing$|^(back|lost|stuck|trapped|late)$/.test(next) || PREPOSITIONS.has(next)
-  return standsAlone ? words.slice(at) : words
+  return words.slice(standsAlone ? at : from)
 }
 
-export function storyTitle(words: Word[], kind: StoryKind): string {
-  const story = pastLeadIns(words, LEAD_INS[kind])
-  return asLine(titleWords(kind === 'dream' ? pastDreamer(story) : story))
+export function storyTitle(
+  words: Word[],
+  kind: Exclude<EntryKind, 'task'>
+): string {
+  const story =
+    kind === 'dream'
+      ? dreamScene(words)
+      : pastLeadIns(words, [kind === 'note' ? NOTE_LABELS : DIARY_LABELS])
+  return asLine(titleWords(story))
 }

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../model'
 import { phrases, wordSet } from '../language/phrases'
 import { asLine, asProse, keyAt, without, type Word } from '../language/words'
-import { CLOSINGS, CONJUNCTIONS, OPENINGS } from '../lexicon/smallWords'
+import { CLOSINGS, CONJUNCTIONS } from '../lexicon/smallWords'
 import {
+  DUE_ASIDES,
   HAVING,
   INTENTIONS,
   OBLIGATIONS,
@@ -19,7 +20,6 @@ import { titleWords } from './fitTitle'
 import { pastLeadIns } from './leadIns'
 
 const LEAD_INS = [
-  OPENINGS,
   REMINDER_REQUESTS,
   TASK_LABELS,
   OBLIGATIONS,
@@ -29,9 +29,9 @@ const LEAD_INS = [
 ]
 const BEFORE_REQUEST = wordSet('so and please can could would will you')
 const AFTER_REQUEST = phrases('do? it|that|this')
-const LONGEST_CLOSING = 2
+const LONGEST_CLOSING = 3
 /** Left hanging when a deadline is taken from "the exam is on Monday". */
-const LINKS = wordSet('is are its thats it be will and but so or for')
+const LINKS = wordSet('is are its thats be and but so or for')
 
 function requestWords(words: Word[]): Word[] {
   return [REMINDER_REQUESTS, TASK_LIST_TARGETS]
@@ -53,13 +53,10 @@ function taskWords({ gist, words: said }: Utterance): Word[] {
     const at = end - length
     const isAside = words[at - 1]?.pause || keyAt(words, at) === 'please'
     if (isAside && CLOSINGS.lengthAt(words, at) === length) end = at
+    else if (at > 1 && DUE_ASIDES.lengthAt(words, at) === length) end = at
   }
   if (words[end - 1]?.start !== said.at(-1)?.start)
-    while (
-      LINKS.has(keyAt(words, end - 1)) &&
-      (keyAt(words, end - 1) !== 'it' || end < words.length)
-    )
-      end--
+    while (LINKS.has(keyAt(words, end - 1))) end--
   return words.slice(0, end)
 }
 

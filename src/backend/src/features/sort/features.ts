@@ -1,0 +1,39 @@
+import {
+  findCue,
+  type Utterance,
+  wordClass,
+} from '@voice-do-diary/core/sorting'
+
+/** By this many words the kind is plain, and longer texts cost no more. */
+const WORDS_READ = 120
+const TRAIT_SHARE = 0.3
+
+export type Features = Map<string, number>
+
+const pairsOf = (parts: string[]) =>
+  parts.map((part, at) => `${parts[at - 1] ?? '^'} ${part}`)
+
+/**
+ * What the classifier sees of a transcript. Case, punctuation and the value of
+ * a number are left out, since recognisers differ in all three.
+ */
+export function featuresOf(utterance: Utterance): Features {
+  const keys = utterance.words.slice(0, WORDS_READ).map(({ key }) => key)
+  const classes = keys.map(wordClass)
+  const words = keys.map((key, at) =>
+    classes[at] === 'NUMBER' ? 'NUMBER' : key
+  )
+  const bag = new Set([...words, ...pairsOf(words), ...pairsOf(classes)])
+  const traits = [
+    `cue:${findCue(utterance)?.name ?? 'none'}`,
+    `dated:${utterance.when !== null}`,
+    `opens:${classes.slice(0, 2).join(' ')}`,
+    `opens:${classes.slice(0, 3).join(' ')}`,
+  ]
+  // Scaled so that a long text weighs as much as a short one.
+  const share = 1 / Math.sqrt(bag.size)
+  return new Map([
+    ...[...bag].map((name) => [name, share] as const),
+    ...traits.map((name) => [name, TRAIT_SHARE] as const),
+  ])
+}

@@ -3,7 +3,12 @@ import { createStore } from 'zustand'
 import { RequestFailure } from '@/api'
 import type { Session } from '@/features/auth'
 import type { Observable } from '@/ports'
-import { finishOwnDeletes, purgeDeleted } from './deletes'
+import {
+  finishOwnDeletes,
+  mayBeUndone,
+  purgeDeleted,
+  UNDO_OFFERED,
+} from './deletes'
 import { readBacklog, requeueRejected } from './outbox'
 import { runRound } from './round'
 
@@ -57,9 +62,10 @@ export function createSync(
   let failures = 0
   let refusal = { at: 0, waitMs: 0 }
   let purgedAt = -Infinity
+  let editedAt = -Infinity
   let timer: { id: ReturnType<typeof setTimeout>; at: number } | undefined
   let latestRound = Promise.resolve(false)
-  let nextRound: Promise<boolean> | undefined
+  let nextRound: { hurried: boolean } | undefined
 
   function complain(error: unknown) {
     if (!signal.aborted) log.failure('sync', error)
@@ -88,11 +94,14 @@ export function createSync(
     const delay = Math.max(delayMs, waitAskedFor())
     if (!started || (timer && timer.at <= now() + delay)) return
     cancelTimer()
-    timer = { id: setTimeout(syncNow, delay), at: now() + delay }
+    timer = {
+      id: setTimeout(() => queueRound(false), delay),
+      at: now() + delay,
+    }
   }
 
-  async function exchange(): Promise<SyncStatus['phase']> {
-    await finishOwnDeletes(database)
+  async function exchange(hurried: boolean): Promise<SyncStatus['phase']> {
+    await finishOwnDeletes(database, () => editedAt)
     if (now() - purgedAt >= DAY) {
       purgedAt = now()
       await purgeDeleted(database)
@@ -105,6 +114,8 @@ export function createSync(
     await runRound({
       api,
       database,
+      // Another phone drops its audio on hearing of a delete, so that waits out Undo.
+      holdBack: (stored) => !hurried && mayBeUndone(stored, now()),
       onProgress: (progress) => status.setState({ progress }),
       async saveEditors() {
         for (const save of editors) await save()
@@ -114,10 +125,10 @@ export function createSync(
     return 'synced'
   }
 
-  async function round(): Promise<boolean> {
+  async function round(hurried: boolean): Promise<boolean> {
     cancelTimer()
     if (signal.aborted) return false
-    const phase = await exchange().catch((error: unknown) => {
+    const phase = await exchange(hurried).catch((error: unknown) => {
       failures += 1
       if (error instanceof RequestFailure)
         refusal = { at: now(), waitMs: error.retryAfterMs }
@@ -132,23 +143,33 @@ export function createSync(
       progress: null,
     })
     if (phase === 'failing') syncIn(retryDelay(failures))
+    else if (synced && status.getState().waiting > 0) syncIn(UNDO_OFFERED)
     else if (foreground.getState()) syncIn(WHILE_OPEN)
     return synced
   }
 
   /** Calls that come during a round share the one after it. */
-  function syncNow(): Promise<boolean> {
-    nextRound ??= latestRound = latestRound.then(() => {
-      nextRound = undefined
-      return round()
-    })
-    return nextRound
+  function queueRound(hurried: boolean): Promise<boolean> {
+    if (nextRound) nextRound.hurried ||= hurried
+    else {
+      const queued = (nextRound = { hurried })
+      latestRound = latestRound.then(() => {
+        nextRound = undefined
+        return round(queued.hurried)
+      })
+    }
+    return latestRound
   }
+  const syncNow = () => queueRound(true)
 
   async function afterEdit() {
     if (failures === 0) syncIn(AFTER_CHANGE)
     status.setState({ ...(await readStatus()) })
   }
+
+  database.subscribe(({ byUser }) => {
+    if (byUser) editedAt = now()
+  })
 
   return {
     status,

@@ -15,9 +15,11 @@ import {
   type Transaction,
   upsertStatement,
 } from '@/db'
-import type { SqlValue } from '@/ports'
+import type { SqlRow, SqlValue } from '@/ports'
 import { CLEAN, readSyncState } from './syncState'
 
+/** Just longer than the toast that offers Undo. */
+export const UNDO_OFFERED = 9 * SECOND
 /** Well after Undo has gone, and before the audio is dropped from this phone. */
 const UNDO_OVER = 30 * SECOND
 /** Whatever the time zone, a recording older than this was made in another month. */
@@ -25,11 +27,20 @@ const COUNTS_FOR = 33 * DAY
 
 const stampsIn = (json?: SqlValue) => JSON.parse(String(json)) as Stamps
 
+export function mayBeUndone(stored: SqlRow, now: number): boolean {
+  if (!stored.deleted) return false
+  const deletedAt = stampTime(deleteStamp(stampsIn(stored.stamps)))
+  return Math.abs(now - deletedAt) < UNDO_OFFERED
+}
+
 /**
  * Deletes the recordings of entries that this phone deleted, so that an edit
  * made elsewhere revives the entry without them. It never touches the entry.
  */
-export function finishOwnDeletes(database: Database): Promise<void> {
+export function finishOwnDeletes(
+  database: Database,
+  lastEditAt: () => number
+): Promise<void> {
   const { deviceId, now } = database.editor
   return database.write(async ({ run }) => {
     const rows = await database.query(
@@ -41,7 +52,8 @@ export function finishOwnDeletes(database: Database): Promise<void> {
       const entryStamps = stampsIn(stored.entryStamps)
       const stamp = deleteStamp(entryStamps)
       if (stampDevice(stamp) !== deviceId) continue
-      if (stampTime(stamp) + UNDO_OVER > now()) continue
+      // A stamp can run ahead of the clock, and no Undo outlives a restart.
+      if (Math.min(stampTime(stamp), lastEditAt()) + UNDO_OVER > now()) continue
       const deleted = deleteWithEntry(
         decodeStamped('recordings', stored),
         entryStamps

@@ -11,14 +11,14 @@ export interface Outgoing {
 }
 
 const ROWS_A_TABLE = 250
-const FIELD_NAME_BYTES = 24
+const ENVELOPE_BYTES = 64
 
 const isChild = (table: TableName) => CHILD_TABLES.some((it) => it === table)
 
 /** At least the row's size as UTF-8 JSON. */
 function bytesOf({ stored }: Outgoing): number {
   const json = JSON.stringify(stored)
-  return json.length + 2 * json.replace(/[ -~]+/g, '').length + FIELD_NAME_BYTES
+  return json.length + 2 * json.replace(/[ -~]+/g, '').length + ENVELOPE_BYTES
 }
 
 async function waitingIn(database: Database, table: TableName) {
@@ -53,12 +53,16 @@ async function waitingGroups(database: Database): Promise<Outgoing[][]> {
 }
 
 /** Only a group too large for any batch is split, and its entry goes first. */
-export async function nextBatch(database: Database) {
+export async function nextBatch(
+  database: Database,
+  holdBack: (stored: SqlRow) => boolean
+) {
   // Read between writes, so that no edit is sent by halves.
   const groups = await database.write(() => waitingGroups(database))
   const batch: Outgoing[] = []
   let bytes = 0
   for (const group of groups) {
+    if (group.some(({ stored }) => holdBack(stored))) continue
     const wholeGroups = batch.length
     for (const outgoing of group) {
       if (batch.length >= SYNC_BATCH.rows || bytes >= SYNC_BATCH.bytes)

@@ -1,11 +1,14 @@
 import { pullReplySchema, pushReplySchema } from '@voice-do-diary/core/api'
 import { MINUTE, SECOND } from '@voice-do-diary/core/time'
 import type { Session } from '@/features/auth'
+import type { SqlRow } from '@/ports'
 import { applyPage, type Page } from './applyPage'
 import { acknowledge, asChange, nextBatch } from './outbox'
 import { readSyncState, serverLostRows, startOver } from './syncState'
 
 export interface Round extends Pick<Session, 'api' | 'database'> {
+  /** Rows to leave for a later round. */
+  holdBack: (stored: SqlRow) => boolean
   saveEditors(): Promise<void>
   /** Called between the pages of a long pull. */
   onProgress(fraction: number): void
@@ -19,11 +22,11 @@ const timeoutMs = 2 * MINUTE
 const ANNOUNCE_EVERY = SECOND
 const MAX_PASSES = 4
 
-async function push({ api, database }: Round): Promise<Outcome> {
+async function push({ api, database, holdBack }: Round): Promise<Outcome> {
   // A batch that was not full can still leave children or new edits behind. Two
   // such batches are enough, or steady typing would keep the pull from starting.
   for (let partBatches = 0; partBatches < 2;) {
-    const { batch, more } = await nextBatch(database)
+    const { batch, more } = await nextBatch(database, holdBack)
     if (batch.length === 0) break
     const reply = await api.request('POST', '/sync/push', {
       body: { changes: batch.map(asChange) },

@@ -29,6 +29,7 @@ await runProgram(async () => {
 
   await stop
   app.log.info('shutting down')
+  setInterval(() => app.server.closeIdleConnections(), SECOND / 4).unref()
   setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref()
   await app.close()
   await postgres.close()

@@ -66,6 +66,8 @@ export async function storeUpload(
     })
     if (!attached) refuseDeletedAccount()
   } catch (error) {
+    // Left half read, the body would stall the connection's next request.
+    raw.resume()
     // A commit whose answer was lost may have worked; the queue knows.
     if (!written || error instanceof Refusal)
       await removeQueuedFile(dependencies, name, log)

@@ -83,10 +83,11 @@ export async function acceptPush(
   }
 
   if (copies.length > 0) {
+    // Written first, so that no phone's text is replaced before it has the copy.
     const made = workingSet(await account.read(copies.map(({ id }) => id)))
     for (const copy of copies)
-      if (!made.get('entries', copy.id) && !rows.get('entries', copy.id))
-        rows.put(storedRow(copy, now))
+      if (!made.get('entries', copy.id)) made.put(storedRow(copy, now))
+    await account.write(made.written())
   }
   if (revived.length > 0) {
     // A phone may have purged these already, so they are sent out again.

@@ -54,6 +54,9 @@ export function guardContract(storage) {
         url.startsWith('/media') ? 'invalid_request' : 'too_large'
       )
     }
+    expect((await ana.call('GET', '/media/%')).body.error).toBe(
+      'invalid_request'
+    )
     for (const since of ['-1', '1.5', 'x', '1e30'])
       expect((await pull(ana, since)).error).toBe('invalid_request')
     expect((await push(ana, ...Array(501).fill({}))).error).toBe(

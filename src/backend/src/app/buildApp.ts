@@ -54,6 +54,7 @@ export function buildApp(dependencies: Dependencies, log?: LogOptions) {
     logger: log ? contentFreeLogger(log) : false,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: dependencies.trustedProxies,
+    frameworkErrors: replyWithError,
     bodyLimit: 16 * 1024,
     // Time for the largest upload on a poor connection.
     requestTimeout: 10 * MINUTE,

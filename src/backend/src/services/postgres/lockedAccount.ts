@@ -4,8 +4,6 @@ import { type Selectable, sql, type Transaction } from 'kysely'
 import type { LockedAccount, StoredRow } from '../../ports'
 import { type Tables, toDate, toTime } from './tables'
 
-const anyOf = (ids: string[]) => sql<string>`ANY(${ids}::uuid[])`
-
 const toStored = (rows: Selectable<Tables['syncedRows']>[]): StoredRow[] =>
   rows.map((row) => ({
     change: JSON.parse(row.change) as Change,
@@ -20,19 +18,27 @@ export function lockedAccount(
   userId: string,
   position: SyncPosition
 ): LockedAccount {
-  const ownRows = db
-    .selectFrom('syncedRows')
-    .selectAll()
-    .where('userId', '=', userId)
+  // One probe for each id. Given a plain list, the planner reads the whole
+  // account whenever its statistics take that account for a small one.
+  async function rowsBy(column: 'id' | 'entryId', ids: string[]) {
+    const { rows } = await sql<Selectable<Tables['syncedRows']>>`
+      SELECT found.* FROM unnest(${[...new Set(ids)]}::uuid[]) AS wanted, LATERAL (
+        SELECT * FROM synced_rows
+        WHERE user_id = ${userId} AND ${sql.ref(column)} = wanted OFFSET 0
+      ) AS found
+    `.execute(db)
+    return toStored(rows)
+  }
 
   return {
     position,
-    read: (ids) =>
-      ownRows.where('id', '=', anyOf(ids)).execute().then(toStored),
-    childrenOf: (ids) =>
-      ownRows.where('entryId', '=', anyOf(ids)).execute().then(toStored),
+    read: (ids) => rowsBy('id', ids),
+    childrenOf: (ids) => rowsBy('entryId', ids),
     due: (now, limit) =>
-      ownRows
+      db
+        .selectFrom('syncedRows')
+        .selectAll()
+        .where('userId', '=', userId)
         .where('dueAt', '<=', new Date(now))
         .limit(limit)
         .execute()
@@ -91,7 +97,7 @@ export function lockedAccount(
       await sql`
         WITH released AS (
           DELETE FROM media_files
-          WHERE user_id = ${userId} AND recording_id = ${anyOf(recordingIds)}
+          WHERE user_id = ${userId} AND recording_id = ANY(${recordingIds}::uuid[])
           RETURNING name
         )
         INSERT INTO file_removals SELECT name, ${new Date(now)} FROM released

@@ -44,7 +44,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       change text NOT NULL,
       PRIMARY KEY (user_id, id, table_name)
     );
-    CREATE INDEX ON synced_rows (user_id, seq);
+    -- Always true, but it keeps look-ups by id from choosing this index.
+    CREATE INDEX ON synced_rows (user_id, seq) WHERE seq > 0;
     CREATE INDEX ON synced_rows (user_id, entry_id) WHERE entry_id IS NOT NULL;
     CREATE INDEX ON synced_rows (due_at, user_id) WHERE due_at IS NOT NULL;
 

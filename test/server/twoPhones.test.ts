@@ -139,6 +139,20 @@ test('an offline phone purges only the deletes that the server has', async () =>
   expect(await a.database.select('entries', '')).toMatchObject([{ id: unsent }])
 })
 
+test('a phone cut off after pushing a delete that lost does not purge the entry', async () => {
+  const { a, b, id, wait } = await setUp()
+  await a.edit('entries', id, { deleted: true })
+  await wait(HOUR)
+  await b.edit('entries', id, { urgent: true })
+  await sync(b)
+  const resume = a.addEditor(() => Promise.reject(new Error('Cut off')))
+  expect(await a.syncNow()).toBe(false)
+  resume()
+  await wait(31 * DAY)
+  await sync(a)
+  expect(await a.live('checklistItems')).toHaveLength(1)
+})
+
 test('typing in an open editor is saved before a pull can replace it', async () => {
   const { a, b, id, wait } = await setUp()
   await a.edit('entries', id, { body: 'From the first phone' })

@@ -21,6 +21,7 @@ let failed = 0
 try {
   for (let seed = first; seed < first + seeds; seed++) {
     const problems = await simulate(seed)
+    if (seed % 100 === 0) console.log(`Reached seed ${seed}`)
     if (problems.length === 0) continue
     failed += 1
     console.error(`Seed ${seed}:\n  ${problems.slice(0, 5).join('\n  ')}`)

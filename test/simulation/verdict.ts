@@ -16,12 +16,22 @@ export async function rowsOn({ database }) {
 const liveIn = (rows, key) =>
   rows.get(key)?.deleted ? undefined : rows.get(key)
 
+/** Children show only under a live entry, and each side purges the rest in its own time. */
+function shownIn(rows, key) {
+  const row = liveIn(rows, key)
+  if (!row || !CHILDREN.includes(key.split('/')[0])) return row
+  return liveIn(rows, keyOf('entries', row.entryId)) && row
+}
+
 export function* divergences(server, rows, name) {
   for (const key of new Set([...server.keys(), ...rows.keys()])) {
     const row = liveIn(rows, key)
     const neverPushed =
       !server.has(key) && (row?.isInbox || key.startsWith('settings/'))
-    if (!neverPushed && !isDeepStrictEqual(liveIn(server, key), row))
+    if (
+      !neverPushed &&
+      !isDeepStrictEqual(shownIn(server, key), shownIn(rows, key))
+    )
       yield `divergence: ${key} on ${name}`
     if (
       row &&

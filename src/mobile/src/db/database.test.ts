@@ -110,10 +110,11 @@ test('a live query re-reads only after a commit to its own tables', async () => 
   const client = new QueryClient()
   keepQueriesLive(database, client)
   const reads = { entries: 0, projects: 0 }
+  const countRead = async ({ queryKey: [table] }) => ++reads[table]
   for (const table of Object.keys(reads))
     new QueryObserver(client, {
       queryKey: [table],
-      queryFn: async () => ++reads[table],
+      queryFn: countRead,
       meta: { tables: [table] },
     }).subscribe(() => {})
   await database.write(({ update }) => update('entries', entry.id, {}))

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@voice-do-diary/core/time'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { memorySql } from '../../../../../../test/fakes/memoryStorage'
 import { syncedPhone } from '../../../../../../test/server/support/syncedPhone'
 
 beforeEach(() => void vi.useFakeTimers())
@@ -14,7 +15,7 @@ const reply = (status, body, headers) => ({
 })
 
 /** A started phone, on a server that gives back whatever it was pushed. */
-async function setUp() {
+async function setUp(overrides) {
   const rows = []
   const server = {
     url: '',
@@ -38,7 +39,7 @@ async function setUp() {
       })
     },
   }
-  const phone = await syncedPhone({ server })
+  const phone = await syncedPhone({ server, ...overrides })
   const stop = phone.start()
   await pass()
   expect(server.requests.splice(0)).toHaveLength(1)
@@ -152,4 +153,35 @@ test('no other phone hears of a delete until its Undo has gone', async () => {
   await edit('entries', id, { deleted: true })
   await pass(10 * SECOND)
   expect(rows.map(({ row }) => row.deleted)).toEqual([false, true])
+})
+
+test('neither launch nor a save makes sync scan a table', async () => {
+  const connection = await memorySql().open('account')
+  const statements = []
+  const watched = {
+    query(...statement) {
+      statements.push(statement)
+      return connection.query(...statement)
+    },
+    batch(batch) {
+      statements.push(...batch)
+      return connection.batch(batch)
+    },
+  }
+  const { add, syncNow } = await setUp({ sql: { open: async () => watched } })
+  await add('recordings', { entryId: await add('entries') })
+  await syncNow()
+
+  const scans = []
+  for (const [sql, params] of statements) {
+    if (!/^(SELECT|UPDATE|DELETE)/.test(sql)) continue
+    const plan = await connection.query(`EXPLAIN QUERY PLAN ${sql}`, params)
+    scans.push(
+      ...plan.map(({ detail }) => detail).filter((it) => /^SCAN \w/.test(it))
+    )
+  }
+  expect(scans).toContain('SCAN syncState')
+  expect(scans.filter((it) => !/(syncState|Dirty|ToPurge)$/.test(it))).toEqual(
+    []
+  )
 })

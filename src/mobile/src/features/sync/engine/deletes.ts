@@ -131,7 +131,7 @@ async function purgeTable(
 /** Erases what was deleted 30 days ago, provided that the server has the delete. */
 export function purgeDeleted(database: Database): Promise<void> {
   return database.write(async (transaction) => {
-    // Between pages, a revived entry's children may be here before it is.
+    // Until the pull ends, an entry deleted here may be alive on the server.
     if (!(await readSyncState(database)).caughtUp) return
     for (const table of TABLE_NAMES)
       await purgeTable(database, transaction, table)

@@ -98,7 +98,7 @@ export function acknowledge(
         ]
       )
     }
-    run(SYNC_STATE, 'UPDATE syncState SET epoch = ?', [epoch])
+    run(SYNC_STATE, 'UPDATE syncState SET epoch = ?, caughtUp = 0', [epoch])
   })
 }
 

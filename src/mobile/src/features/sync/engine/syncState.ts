@@ -17,7 +17,7 @@ export interface SyncState {
   /** Null until the server has first answered. */
   epoch: string | null
   cursor: number
-  /** 0 between the pages of a pull. */
+  /** 0 from a push until the last page of the pull after it. */
   caughtUp: number
 }
 

@@ -10,6 +10,9 @@ import { fitLine } from './wording/fitTitle'
 import { storyTitle } from './wording/storyTitle'
 import { wordTask } from './wording/wordTask'
 
+/** Cues come early, so a long story need not be searched for dates as it grows. */
+const CUE_REACH = 60
+
 function taskFields(utterance: Utterance) {
   const { words, when, priority } = utterance
   const { title, items, body } = wordTask(utterance)
@@ -29,7 +32,8 @@ function taskFields(utterance: Utterance) {
 }
 
 export function sortTranscript(input: SortInput): SortResult {
-  const utterance = readUtterance(input)
+  const utterance = readUtterance(input, CUE_REACH)
+  const isWhole = utterance.words.length <= CUE_REACH
   const kind =
     input.as === 'auto' ? (findCue(utterance)?.kind ?? 'note') : input.as
   const sorted: SortResult = {
@@ -45,7 +49,7 @@ export function sortTranscript(input: SortInput): SortResult {
     projectId: utterance.project?.id ?? null,
     lucid: kind === 'dream' && saysLucid(utterance.words),
     ...(kind === 'task'
-      ? taskFields(utterance)
+      ? taskFields(isWhole ? utterance : readUtterance(input))
       : { title: storyTitle(utterance.words, kind) }),
   }
   // With nothing but "remind me to" said so far, those words are the title.

@@ -17,12 +17,14 @@ export interface Utterance {
   project: SpokenProject | null
 }
 
-export function readUtterance(input: SortInput): Utterance {
+/** `reach` is how many words to search for a deadline, a priority and a gist. */
+export function readUtterance(input: SortInput, reach = Infinity): Utterance {
   const fluent = withoutHesitations(splitWords(input.text))
   const project = findProject(fluent, input.projects ?? [])
   const words = pastOpenings(without(fluent, project?.words ?? []))
-  const when = findDeadline(words, input)
-  const undated = without(words, when?.words ?? [])
+  const searched = words.slice(0, reach)
+  const when = findDeadline(searched, input)
+  const undated = without(searched, when?.words ?? [])
   const priority = findPriority(undated)
   const rest = pastOpenings(without(undated, priority.words))
   const gist = pastOpenings(rest.slice(NOTE_LABELS.lengthAt(rest, 0)))

@@ -6,7 +6,7 @@ import {
 
 /** By this many words the kind is plain, and longer texts cost no more. */
 const WORDS_READ = 120
-const TRAIT_SHARE = 0.3
+const SHARES = { word: 0.8, pair: 0.45, trait: 0.3 }
 
 export type Features = Map<string, number>
 
@@ -23,7 +23,7 @@ export function featuresOf(utterance: Utterance): Features {
   const words = keys.map((key, at) =>
     classes[at] === 'NUMBER' ? 'NUMBER' : key
   )
-  const bag = new Set([...words, ...pairsOf(words), ...pairsOf(classes)])
+  const pairs = [...pairsOf(words), ...pairsOf(classes)]
   const traits = [
     `cue:${findCue(utterance)?.name ?? 'none'}`,
     `dated:${utterance.when !== null}`,
@@ -31,9 +31,10 @@ export function featuresOf(utterance: Utterance): Features {
     `opens:${classes.slice(0, 3).join(' ')}`,
   ]
   // Scaled so that a long text weighs as much as a short one.
-  const share = 1 / Math.sqrt(bag.size)
+  const scale = 1 / Math.sqrt(new Set(words).size)
   return new Map([
-    ...[...bag].map((name) => [name, share] as const),
-    ...traits.map((name) => [name, TRAIT_SHARE] as const),
+    ...words.map((name) => [name, SHARES.word * scale] as const),
+    ...pairs.map((name) => [name, SHARES.pair * scale] as const),
+    ...traits.map((name) => [name, SHARES.trait] as const),
   ])
 }

@@ -3,7 +3,8 @@ import { addMonths } from 'date-fns/addMonths'
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth'
 import { setHours } from 'date-fns/setHours'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
-import { type Day, dayOf, dayStart } from '../../time'
+import { type Day, dayOf, dayStart, shiftDay } from '../../time'
+import { WEEKDAYS } from '../lexicon/time'
 
 /**
  * The first day, from `earliest` on, that a written date can mean. chrono-node
@@ -19,6 +20,13 @@ export function nextDayCalled(
     forwardDate: true,
   })
   return found?.text === written ? dayOf(found.date()) : undefined
+}
+
+const WEEK = [...new Set(WEEKDAYS.values())]
+
+export function nextWeekday(name: string, earliest: Day): Day {
+  const day = shiftDay(mondayOf(earliest), WEEK.indexOf(name))
+  return day < earliest ? shiftDay(day, WEEK.length) : day
 }
 
 export function mondayOf(day: Day): Day {

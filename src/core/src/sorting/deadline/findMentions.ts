@@ -53,14 +53,14 @@ function readPart(
   from: number,
   continues: boolean
 ): Reading | null {
-  const { words } = scene
+  const { words, today, timeZone } = scene
   const preposition = TIME_PREPOSITIONS.lengthAt(words, from)
   const at = from + preposition
   const lead = keyAt(
     words,
     /^(at|by|for)$/.test(keyAt(words, from)) ? from : at - 1
   )
-  const context = { ...scene, lead, continues }
+  const context = { words, today, timeZone, lead, continues }
   for (const read of READERS) {
     const reading = read(context, at)
     if (reading)

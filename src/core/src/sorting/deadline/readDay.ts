@@ -3,7 +3,7 @@ import { endsPhrase } from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { keyAt } from '../language/words'
 import { WEEKDAYS } from '../lexicon/time'
-import { mondayOf, nextDayCalled } from './calendar'
+import { mondayOf, nextWeekday } from './calendar'
 import type { Reader } from './reading'
 
 const TOMORROW = 'tomorrow|tomorrows|tomorow|tommorow|tommorrow|tmrw|tmr'
@@ -62,7 +62,7 @@ export const readWeekday: Reader = ({ words, today, lead }, at) => {
     .slice(nameAt, to)
     .flatMap((word) => WEEKDAYS.get(word.key.replace(/days$/, 'day')) ?? [])
   const [day] = [...new Set(names)]
-    .map((each) => nextDayCalled(each, searchStart(around, today)))
+    .map((each) => nextWeekday(each, searchStart(around, today)))
     .sort()
   return {
     day,

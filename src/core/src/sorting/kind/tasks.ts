@@ -23,8 +23,14 @@ import {
   TASK_LABELS,
   TASK_LIST_TARGETS,
   THINGS_DUE,
+  TREATS,
 } from '../lexicon/taskCues'
-import { ERRAND_VERBS, FINITE_VERBS, PLAIN_VERBS } from '../lexicon/verbs'
+import {
+  ERRAND_VERBS,
+  FINITE_VERBS,
+  MODALS,
+  PLAIN_VERBS,
+} from '../lexicon/verbs'
 import { isBareList, LIST_HEADINGS } from '../lists/findThings'
 import { namesGoods } from '../lists/splitGoods'
 import type { Utterance } from '../utterance'
@@ -57,17 +63,8 @@ export function mentionsRequest({ gist }: Utterance): boolean {
 
 export function statesObligation({ gist }: Utterance): boolean {
   const at = OBLIGATIONS.lengthAt(gist, 0)
-  if (!at || FIGURES_OF_SPEECH.startAt(gist, at)) return false
-  // "I got to see my niece" tells of a treat, and "got to work late" of a journey.
-  const mayBePast =
-    keyAt(gist, at - 2) === 'got' &&
-    /^(i|we|got)$/.test(keyAt(gist, 0)) &&
-    keyAt(gist, 1) !== 'have'
   return (
-    !mayBePast ||
-    !/^(see|spend|meet|work|hang|play|sleep|watch|talk|go|visit|the)$/.test(
-      keyAt(gist, at)
-    )
+    at > 0 && !FIGURES_OF_SPEECH.startAt(gist, at) && !TREATS.startAt(gist, 0)
   )
 }
 
@@ -82,15 +79,14 @@ export function givesCommand({ gist, when }: Utterance): boolean {
 /** "The trial ends on Friday, cancel it". */
 function startsAfterthought(words: Word[], at: number): boolean {
   const [before, verb] = [keyAt(words, at - 1), keyAt(words, at)]
+  const mayBePast = verb === 'read' || verb === 'put'
+  if (mayBePast || !(PLAIN_VERBS.has(verb) || ERRAND_VERBS.has(verb)))
+    return false
+  if (before === 'so' || words[at - 1]?.pause) return true
   return (
-    (PLAIN_VERBS.has(verb) || ERRAND_VERBS.has(verb)) &&
-    !/^(read|put)$/.test(verb) &&
-    (before === 'so' ||
-      Boolean(words[at - 1]?.pause) ||
-      (/^(it|them)$/.test(keyAt(words, at + 1)) &&
-        !isSmallWord(before) &&
-        !FINITE_VERBS.has(before) &&
-        before !== 'can'))
+    /^(it|them)$/.test(keyAt(words, at + 1)) &&
+    !isSmallWord(before) &&
+    !MODALS.has(before)
   )
 }
 
@@ -125,6 +121,7 @@ export function givesCommandLater({ gist, when }: Utterance): boolean {
 export function statesNeed({ gist }: Utterance): boolean {
   if (isBareList(gist)) return true
   const isNeeded = NEEDS.findIn(gist).some(({ from, to }) => {
+    if (keyAt(gist, to) === 'to') return false
     const needed = firstSentence(gist.slice(to, to + FEW_WORDS))
     if (from > 0)
       return (
@@ -146,7 +143,8 @@ export function statesNeed({ gist }: Utterance): boolean {
       ({ from, to }) =>
         (/^(i|ive|dont)$/.test(keyAt(gist, from)) || gist[from - 1]?.pause) &&
         startsCommand(gist, to) &&
-        !FIGURES_OF_SPEECH.startAt(gist, to)
+        !FIGURES_OF_SPEECH.startAt(gist, to) &&
+        !TREATS.startAt(gist, from)
     )
   )
 }

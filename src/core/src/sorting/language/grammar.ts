@@ -45,7 +45,8 @@ export function isVerb(key: string): boolean {
 export function isPast(key: string): boolean {
   return (
     IRREGULAR_PASTS.has(key) ||
-    (/..[^e]ed$/.test(key) && !/^(hundred|shred|embed|ahmed|jared)$/.test(key))
+    (/..[^e]ed$/.test(key) &&
+      !/^(hundred|shred|embed|ahmed|jared|mohamm?ed|alfred)$/.test(key))
   )
 }
 
@@ -88,7 +89,11 @@ function opensWithSubject(clause: Word[]): boolean {
       !takesObject(clause, at)
     )
       return true
-    if (at <= 2 && isPast(key) && endsPhrase(clause, at + 1)) return true
+    const mayBeName = /^(call|text|email|ring|message|ping)$/.test(
+      keyAt(clause, 0)
+    )
+    if (at <= 2 && !mayBeName && isPast(key) && endsPhrase(clause, at + 1))
+      return true
   }
   return false
 }

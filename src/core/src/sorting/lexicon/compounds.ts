@@ -40,7 +40,7 @@ export const COMPOUNDS = phrases(`
   sugar|salt|nut|egg|oil|meat free, honey roast|roasted|nut *, vitamin a|b|c|d|e|d3|b12
   laptop|ipad|camera|battery|kindle charger|battery|adapter|stand, coffee|tea mug|mugs|table|grounds
   tea towel|towels, water balloons, ink|marker|highlighter pen|pens, spray paint, cake candles|flour
-  bread flour, stamp book, pencil sharpener, soap bar, paper towel|towels|plates|napkins
+  bread flour, stamp book, pencil sharpener, soap bar, paper towel|towels|plates|napkins|cups|bags|clips
   toilet|kitchen roll|paper, roast beef|chicken|potatoes, dish soap|detergent|towels|sponge|sponges
   bar|liquid soap, liquid detergent, food colouring|coloring, gel pens, tape measure, pot noodle|noodles
   post it|its notes?, all purpose, q tips, make up, washing up liquid, pull ups, leave in conditioner

@@ -2,7 +2,7 @@ import { anyOf, phrases, wordSet } from '../language/phrases'
 
 const DREAM = 'dream|dreams|nightmare|nightmares'
 const DREAMT = 'dreamt|dreamed|dremt|drempt|dreampt'
-const VERY = 'really|very|so|super|pretty|quite|such|most|bit|totally?'
+const VERY = 'really|very|so|super|pretty|quite|such|most|bit|totally|just?'
 const DREAMLIKE = anyOf(`
   weird weirdest strange strangest odd oddest bizarre crazy craziest wild vivid
   lucid bad worst scary horrible awful terrible terrifying creepy funny lovely nice

@@ -34,9 +34,14 @@ export const FIGURES_OF_SPEECH = phrases(`
   i|we|you|it|there|the, say, admit, confess, wonder, agree, be careful|aware|honest|nice|fine|the|a|an|about|around|enough|ok|okay
   have been|known|gone|done|left|said|seen|had|taken|fallen|dropped|slept`)
 
+/** Here "got to" tells what happened, not what must be done. */
+export const TREATS = phrases(
+  'i|we? got to see|spend|meet|work|hang|play|sleep|bed|watch|talk|visit|enjoy|relax|eat'
+)
+
 /** These make a task only when a command follows. */
 export const INTENTIONS = phrases(`
-  i? ${REALLY} want|plan|promised to, i? wanna, id|i would? like to, maybe, quickly, better`)
+  i? ${REALLY} want|plan|promised to, i? wanna, id like to, i would like to, maybe, quickly, better`)
 
 /** These make a task only when a date is named too. */
 export const PLANS = phrases(
@@ -58,7 +63,8 @@ export const NEEDS = phrases(`
   we|i|were|im|weve|ive? are|am|have? running|run|ran out|low of|on, we are out of, were? low on`)
 
 export const THINGS_DUE = phrases(`
-  is|are due|overdue, needs|need to be, has|have to be, needs a|an? new, deadline is|for
+  is|are due|overdue, needs|need to be, has to be, have to be in|done|paid|back|sent|submitted|returned
+  needs a|an? new, deadline is|for
   needs|need fixing|cleaning|washing|replacing|renewing|paying|doing|changing|cutting|mowing|watering|servicing|signing|booking`)
 
 /** Left over when the date is taken from "…, it's due on Friday". */

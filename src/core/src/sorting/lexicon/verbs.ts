@@ -22,7 +22,7 @@ export const PLAIN_VERBS = wordSet(`
   renew reorder reorganise reorganize repaint repay replace reply repot reread
   reschedule resend reserve reset resolve respond restart restock restore resubmit
   retrieve revise revisit rewrite rinse rotate rsvp sanitise sanitize save say
-  scrub see select sell send settle sew sharpen shred skim soak solve speak spend
+  scrub see select sell send settle sew sharpen shred skim soak solve speak spend straighten
   submit subscribe summarise summarize sweep take teach tell thank thaw throw tidy
   tighten transcribe translate try unblock unclog uninstall unload unlock unpack
   unplug unsubscribe upload validate verify wake wear weigh wipe withdraw write`)
@@ -34,11 +34,11 @@ export const NOUN_LIKE_VERBS = wordSet(`
   clean cleanup clear clip close commit contact cook copy correct count cover cut
   deal deposit design dm document download draft drain drill drink drive drop dry
   dump dust dye edit email empty estimate exchange exercise export facetime fax feed
-  figure file fit fix flip floss flush follow format forward frame freeze fry glue
+  figure file fit fix flag flip floss flush follow format forward frame freeze fry glue
   google grade grill groom hand head help hold hook hoover host import invoice iron
   jog label launch let lift list load lock log lookup mail mark measure mention
   merge message mix mop mount move mulch offer oil open order outline pack paint
-  patch pause phone photocopy photograph pickup ping pitch place plan plant play
+  patch pause pencil phone photocopy photograph pickup ping pitch place plan plant play
   plug polish post postpone practice practise present price print process pull pump
   purchase push raise rake reach record redesign refund release rent repair report
   request research return review ring roast roll run sand scan schedule seal search
@@ -76,6 +76,10 @@ export const NOT_COMMANDS = phrases(`
   take away from, take home message, love|hate|loving|imagine|suppose|consider|forgot|half
   research shows|suggests|says, read somewhere|that, mark|pat says|said|likes|thinks`)
 
+export const MODALS = wordSet(
+  'can cant could couldnt will wont would wouldnt should shouldnt might must didnt doesnt'
+)
+
 /** Forms that need a subject before them. */
 export const FINITE_VERBS = wordSet(`
   is isnt are arent was wasnt were werent am has hasnt have havent had does doesnt
@@ -85,11 +89,11 @@ export const FINITE_VERBS = wordSet(`
   needs lives works opens closes starts begins ends leaves arrives departs runs
   lasts expires includes contains requires uses keeps helps happens depends belongs
   recommends recommended suggests owes becomes gives allows causes improves reduces
-  increases weighs fell rose shows`)
+  increases weighs fell rose shows offers serves`)
 
 export const IRREGULAR_PASTS = wordSet(`
   was wasnt were werent had did didnt couldnt went got made took came saw met felt
   ate drank ran swam slept woke spent bought brought caught taught thought told said
   gave found lost won left kept sat stood spoke wrote drove rode flew fell broke
   began built sent paid heard held knew forgot sang drew threw wore hung became
-  chose grew sold lent hid used been dreamt`)
+  chose grew sold lent hid used been dreamt died tied lied`)

@@ -228,6 +228,14 @@ function itemsAfterList(words: Word[]): SpokenList | null {
   }
 }
 
+function looksLikeGoods(items: Word[][]): boolean {
+  return items.some(
+    (item) =>
+      namesGoods(item) ||
+      (items.length > 2 && /^(an?|some)$/.test(keyAt(item, 0)))
+  )
+}
+
 /** "Buy milk, eggs and bread". */
 function itemsAfterVerb(words: Word[]): SpokenList | null {
   for (const verbs of [BUYING, FETCHING]) {
@@ -238,7 +246,7 @@ function itemsAfterVerb(words: Word[]): SpokenList | null {
     const items = verb
       ? readItems(words.slice(firstItemAt(words, verb.to)))
       : []
-    if (items.length > 1 && (verbs === BUYING || items.some(namesGoods)))
+    if (items.length > 1 && (verbs === BUYING || looksLikeGoods(items)))
       return { items }
   }
   return isBareList(words) ? { items: readItems(words) } : null

@@ -1,11 +1,13 @@
 import { useEffect } from 'react'
 import { useSession } from '@/features/auth'
+import { useSync } from '@/features/sync'
 import { eraseDeletedAudio } from './deletedAudio'
 import { saveLeftoverEdits } from './editor/editors'
 
 export function useDeletedAudioUpkeep() {
   const session = useSession()
-  useEffect(() => eraseDeletedAudio(session), [session])
+  const { status } = useSync()
+  useEffect(() => eraseDeletedAudio(session, status), [session, status])
 }
 
 export function useUnsavedEditUpkeep() {

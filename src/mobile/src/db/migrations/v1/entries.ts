@@ -1,6 +1,9 @@
 import { INBOX_ID } from '@voice-do-diary/core/model'
 
-/** Notes a row's audio however the row goes: by an edit, a pull or a purge. */
+/**
+ * Notes a row's audio however the row goes: by an edit, a pull or a purge.
+ * Audio that was live takes a new serial, which restarts the wait for Undo.
+ */
 const noteDeletedAudio = (table: string, recordingColumn: string) =>
   [
     ['Replaced', `INSERT ON ${table} WHEN NEW.deleted = 1`, 'NEW'],
@@ -12,7 +15,11 @@ const noteDeletedAudio = (table: string, recordingColumn: string) =>
       INSERT OR REPLACE INTO deletedAudio (recordingId)
       SELECT recordingId FROM recordings
       JOIN audioFiles ON recordingId = recordings.id
-      WHERE recordings.${recordingColumn} = ${row}.id;
+      LEFT JOIN entries ON entries.id = recordings.entryId
+      WHERE recordings.${recordingColumn} = ${row}.id AND (
+        recordings.deleted + entries.deleted = 0
+        OR recordings.id NOT IN (SELECT recordingId FROM deletedAudio)
+      );
     END`
   )
 
@@ -27,7 +34,6 @@ export const entries = [
     entryId TEXT PRIMARY KEY NOT NULL,
     content TEXT NOT NULL
   )`,
-  // A second delete takes a new serial, which restarts the wait for Undo.
   `CREATE TABLE deletedAudio (
     serial INTEGER PRIMARY KEY AUTOINCREMENT,
     recordingId TEXT UNIQUE NOT NULL

@@ -25,7 +25,7 @@ export function EntryDetail({ id }: { id: string }) {
 
   async function remove(shown: Content) {
     setLeaving(shown)
-    await editor.save()
+    await editor.finish()
     if (!(await actions.remove(shown.entry))) setLeaving(undefined)
     else if (navigation.isFocused()) navigation.goBack()
   }

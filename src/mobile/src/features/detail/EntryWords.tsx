@@ -9,6 +9,7 @@ import {
   TitleField,
   useEntryActions,
 } from '@/features/entries'
+import { NotSyncedMark } from '@/features/sync'
 import { isBlank } from './editor/edits'
 import type { EntryEditor } from './editor/entryEditor'
 import { isJournal } from './kinds'
@@ -44,6 +45,9 @@ export function EntryWords({ editor, entry }: Props) {
           onChangeText={editor.typeTitle}
           style={done && styles.done}
         />
+        <View style={styles.mark}>
+          <NotSyncedMark entryId={entry.id} />
+        </View>
         {isBlank(entry.title) && (
           <Text variant="meta" color="inkSoft" style={styles.hint}>
             {t('entries.blankTitle')}
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
   row: { marginBottom: -12, flexDirection: 'row', alignItems: 'flex-start' },
   tick: { marginLeft: -10, marginRight: 2 },
   words: { flex: 1 },
+  mark: { top: -4, flexDirection: 'row' },
   done: { textDecorationLine: 'line-through' },
   hint: { marginBottom: 8 },
   journal: { gap: 8, marginBottom: 12 },

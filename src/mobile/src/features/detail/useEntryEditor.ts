@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { showToast } from '@/components'
 import { useSession } from '@/features/auth'
+import { useSaveBeforeSync } from '@/features/sync'
 import { editorFor } from './editor/editors'
 
 /** Opens an entry for as long as the screen lasts, and says if leaving left anything unsaved. */
@@ -12,6 +13,7 @@ export function useEntryEditor(id: string) {
   const navigation = useNavigation()
   const session = useSession()
   const [editor] = useState(() => editorFor(session, id))
+  useSaveBeforeSync(editor.save)
 
   useEffect(() => {
     const close = editor.open()

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Card, IconButton, Text, useUndoable } from '@/components'
+import { Card, IconButton, useUndoable } from '@/components'
 import { useDatabase } from '@/db'
+import { BackupStatus } from '@/features/backup'
 import { RecordingPlayer } from './RecordingPlayer'
 import { Transcript } from './Transcript'
 import { useRecordings } from './useRecordings'
@@ -46,6 +47,7 @@ export function VoiceMemos({ entryId, body }: Props) {
         words={recording.transcript}
         repeated={recording.transcript === body}
       />
+      <BackupStatus recording={recording} />
     </Card>
   ))
 }

@@ -60,9 +60,11 @@ export function withoutEdits(edits: Edits, saved: Edits): Edits {
   const entry = differing(edits.entry, saved.entry)
   const items: Edits['items'] = {}
   for (const [id, patch] of Object.entries(edits.items)) {
-    const undone = saved.items[id]?.deleted && !patch.deleted
-    const left = undone ? patch : differing(patch, saved.items[id])
-    if (!isEmpty(left)) items[id] = left
+    const left = differing(patch, saved.items[id])
+    // An item put back while its delete was being saved may never have had a row.
+    if (saved.items[id]?.deleted) {
+      if (!patch.deleted) items[id] = patch
+    } else if (!isEmpty(left)) items[id] = left
   }
   const baseBody =
     'body' in entry ? (saved.entry.body ?? edits.baseBody) : undefined

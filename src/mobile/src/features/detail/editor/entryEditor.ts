@@ -48,6 +48,8 @@ export function createEntryEditor(
   let edits = NO_EDITS
   let titleBeforeTyping: string | undefined
   let viewers = 0
+  // Only an edit from this visit may bring back an entry deleted elsewhere.
+  let mayRevive = false
   let failed = false
   let keeping = false
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -59,7 +61,7 @@ export function createEntryEditor(
 
   function shown(): EditorState['content'] {
     if (!stored) return stored
-    if (stored.entry.deleted && !hasEdits(edits)) return null
+    if (stored.entry.deleted && !(mayRevive && hasEdits(edits))) return null
     const { entry, items } = edited(stored, edits)
     return {
       entry: { ...entry, title: asTyped(id, entry.title) },
@@ -103,8 +105,7 @@ export function createEntryEditor(
   async function write() {
     const saved = await database.write(async (transaction) => {
       const current = await readContent(database, id)
-      // Only an edit made in front of the user may bring a deleted entry back.
-      if (!current || (current.entry.deleted && viewers === 0)) return NO_EDITS
+      if (!current || (current.entry.deleted && !mayRevive)) return NO_EDITS
       const ready = savable(edits, current)
       await writeEdits(transaction, current.entry, ready)
       keepUnsaved(transaction, id, withoutEdits(edits, ready))
@@ -112,7 +113,7 @@ export function createEntryEditor(
     })
     await read()
     edits = withoutEdits(edits, saved)
-    if (hasEdits(edits)) keepTyping()
+    if (hasEdits(edits)) keepEdits()
   }
 
   /** Never rejects: a failure shows in the state, and is tried again. */
@@ -130,7 +131,7 @@ export function createEntryEditor(
     timer = setTimeout(save, ms)
   }
 
-  function keepTyping() {
+  function keepEdits() {
     // One queued write carries every keystroke made before its turn comes.
     if (keeping) return
     keeping = true
@@ -144,10 +145,11 @@ export function createEntryEditor(
 
   function edit(more: Partial<Edits>, typing = false) {
     edits = withEdits(edits, more)
+    mayRevive = viewers > 0
     publish()
-    if (!typing) return void save()
-    keepTyping()
-    saveIn(TYPING_PAUSE_MS)
+    keepEdits()
+    if (typing) saveIn(TYPING_PAUSE_MS)
+    else void save()
   }
 
   const shownItems = () => shown()?.items ?? []
@@ -163,8 +165,8 @@ export function createEntryEditor(
     edit({ items }, typing)
   }
 
-  /** A title left blank goes back to what it was, and blank items go. */
-  function dropBlanks() {
+  /** Saves for the last time. A blank title goes back to what it was, and blank items go. */
+  async function finish() {
     if (isBlank(edits.entry.title)) {
       const title = titleBeforeTyping ?? stored?.entry.title
       edits = withEdits(edits, { entry: { title } })
@@ -174,11 +176,14 @@ export function createEntryEditor(
         edits = withEdits(edits, { items: { [itemId]: { deleted: true } } })
     }
     titleBeforeTyping = undefined
+    await save()
+    mayRevive = false
   }
 
   return {
     state,
     save,
+    finish,
     setItems,
     change: (entry: Partial<Omit<Entry, 'title' | 'body'>>) => edit({ entry }),
     typeTitle(title: string) {
@@ -210,8 +215,7 @@ export function createEntryEditor(
       return () => {
         viewers -= 1
         stops.forEach((stop) => stop())
-        dropBlanks()
-        return save()
+        return finish()
       }
     },
     isIdle: () => viewers === 0 && !hasEdits(edits),

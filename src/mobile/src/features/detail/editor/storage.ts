@@ -59,7 +59,7 @@ export function keepUnsaved(
 /** A body that was pulled in under the typing was never seen, so it must not be lost. */
 function replacesUnseenBody({ body }: Entry, { entry, baseBody }: Edits) {
   if (entry.body === undefined || baseBody === undefined) return false
-  return !['', cleanText(baseBody), entry.body].includes(body)
+  return body !== cleanText(baseBody) && !entry.body.startsWith(body)
 }
 
 /** Writes only what differs, so that looking at an entry never counts as editing it. */
@@ -81,6 +81,8 @@ export async function writeEdits(
 
   for (const [id, { text, ...others }] of Object.entries(edits.items)) {
     const item = await transaction.find('checklistItems', id)
+    // Any other change to a deleted row would bring it back.
+    if (others.deleted && item?.deleted) continue
     const words = text && !others.deleted ? { text: singleLine(text) } : null
     const patch = differing({ ...others, ...words }, item)
     if (item && !isEmpty(patch))

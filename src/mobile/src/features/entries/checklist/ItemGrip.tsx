@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
-import { Icon } from '@/components'
-import { radius, TOUCH } from '@/theme'
+import { IconButton } from '@/components'
 import type { ItemDrag } from './useItemDrag'
 
 const STEPS: Record<string, number> = {
@@ -30,37 +23,27 @@ interface Props {
 export function ItemGrip({ id, name, drag, onStep, onPress }: Props) {
   const { t } = useTranslation()
   const { pointer, lift, release } = drag
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      minDistance: 3,
-      onBegin({ absoluteY }) {
-        'worklet'
-        pointer.set({ travel: 0, y: absoluteY })
-      },
-      onActivate() {
-        'worklet'
-        scheduleOnRN(lift, id)
-      },
-      onUpdate({ absoluteY }) {
-        'worklet'
-        const { travel, y } = pointer.get()
-        pointer.set({ travel: travel + absoluteY - y, y: absoluteY })
-      },
-      onDeactivate({ canceled }) {
-        'worklet'
-        scheduleOnRN(release, canceled)
-      },
-    }),
-    useTapGesture({
-      onActivate() {
-        'worklet'
-        scheduleOnRN(onPress)
-      },
-    })
-  )
+  const gesture = usePanGesture({
+    minDistance: 3,
+    onBegin({ absoluteY }) {
+      'worklet'
+      pointer.set({ travel: 0, y: absoluteY })
+    },
+    onActivate() {
+      'worklet'
+      scheduleOnRN(lift, id)
+    },
+    onUpdate({ absoluteY }) {
+      'worklet'
+      const { travel, y } = pointer.get()
+      pointer.set({ travel: travel + absoluteY - y, y: absoluteY })
+    },
+    onDeactivate({ canceled }) {
+      'worklet'
+      scheduleOnRN(release, canceled)
+    },
+  })
   const keyboard = {
-    // A click that no pointer made has no count.
-    onClick: ({ detail }: { detail?: number }) => !detail && onPress(),
     onKeyDown(event: { key: string; preventDefault(): void }) {
       const step = STEPS[event.key]
       if (!step) return
@@ -71,37 +54,22 @@ export function ItemGrip({ id, name, drag, onStep, onPress }: Props) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        focusable
-        role="button"
-        aria-label={t('entries.moveItem', { item: name })}
+      <IconButton
+        icon="grip-vertical"
+        size={18}
+        label={t('entries.moveItem', { item: name })}
         accessibilityActions={[
-          { name: 'activate' },
           { name: 'up', label: t('entries.moves.up') },
           { name: 'down', label: t('entries.moves.down') },
         ]}
         onAccessibilityAction={({ nativeEvent }) => {
           const step = STEPS[nativeEvent.actionName]
           if (step) onStep(step)
-          else onPress()
         }}
         {...keyboard}
-        style={styles.grip}
-      >
-        <Icon name="grip-vertical" size={18} />
-      </View>
+        // A mouse that lets go of a drag also clicks.
+        onPress={() => drag.isOn() || onPress()}
+      />
     </GestureDetector>
   )
 }
-
-const styles = StyleSheet.create({
-  grip: {
-    width: TOUCH,
-    height: TOUCH,
-    borderRadius: radius.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    cursor: 'pointer',
-  },
-})

@@ -28,7 +28,7 @@ export function useItemDrag(
   const heights = useRef(new Map<string, number>())
   const pointer = useSharedValue({ travel: 0, y: 0 })
   const scrolled = useSharedValue(0)
-  const ending = useRef<'dropped' | 'cancelled'>(undefined)
+  const phase = useRef<'off' | 'held' | 'dropped' | 'cancelled'>('off')
   const [heldId, setHeldId] = useState<string>()
   const [lifted, setLifted] = useState<Lifted>()
 
@@ -40,9 +40,10 @@ export function useItemDrag(
     const sizes = items.map(({ id }) => heights.current.get(id) ?? 0)
     const { travel, y } = pointer.get()
     const to = dropIndex(sizes, from, travel + scrolledBy)
-    if (!item || ending.current) {
-      if (item && ending.current === 'dropped' && to !== from)
+    if (!item || phase.current !== 'held') {
+      if (item && phase.current === 'dropped' && to !== from)
         onDrop(item.id, to)
+      phase.current = 'off'
       setHeldId(undefined)
       setLifted(undefined)
       return false
@@ -72,12 +73,14 @@ export function useItemDrag(
       pointer,
       scrolled,
       measure: (id: string, height: number) => heights.current.set(id, height),
+      isOn: () => phase.current !== 'off',
       lift(id: string) {
-        ending.current = undefined
+        phase.current = 'held'
         setHeldId(id)
       },
       release(cancelled: boolean) {
-        ending.current = cancelled ? 'cancelled' : 'dropped'
+        if (phase.current === 'held')
+          phase.current = cancelled ? 'cancelled' : 'dropped'
       },
     }),
     [pointer, scrolled]

@@ -38,9 +38,8 @@ export async function tour(phone, shot) {
   await phone.button(/^Type of entry/).click()
   await shot('type')
   await phone.button('Close').click()
-  await phone.button('Back').click()
 
-  await phone.restart()
+  await phone.logIn('free')
   await open(/^Flying over/)
   await shot('dream')
   await changeType('Diary')

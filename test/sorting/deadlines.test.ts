@@ -20,6 +20,8 @@ test.each([
   ['on the twenty third', '01-23'],
   ['by the 2nd', '02-02'],
   ['on March the third', '03-03'],
+  ['on the fifth day of May', '05-05'],
+  ['about a nine am slot on Friday', '01-15T09:00'],
   ['before Christmas', '12-25'],
   ['tomorrow morning', '01-14'],
   ['at 3', '01-13T15:00'],

@@ -8,6 +8,7 @@ const SAID = {
     'Today I need to mark the essays',
     'Apply for my dream job',
     'Tell Ivo I had a dream about him',
+    "I don't want to forget to vote",
     'Descale the kettle',
     'Double check the totals',
     'Note to self, cancel the paper',

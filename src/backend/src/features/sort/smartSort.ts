@@ -1,38 +1,49 @@
 import { ENTRY_KINDS, type EntryKind } from '@voice-do-diary/core/model'
 import {
+  type Cue,
   findCue,
   readUtterance,
   type SortInput,
   type SortResult,
   sortTranscript,
+  type Utterance,
 } from '@voice-do-diary/core/sorting'
 import { chancesOf, type Weights } from './classifier'
 import { featuresOf } from './features'
 import trained from './weights.json' with { type: 'json' }
 
 const WEIGHTS: Weights = new Map(trained as [string, number[]][])
-/** Less sure than this, the classifier leaves the rules' answer alone. */
-const LEAST_CHANCE = { withCue: 0.85, withoutCue: 0.5 }
-/** With fewer known words than this share, the text is in another language. */
-const LEAST_KNOWN = 0.5
-
+/** Less sure than this, the classifier leaves a cue alone. */
+const CHANCE_TO_OVERRULE = 0.85
+/** Jottings are commoner in life than in the training text, so this keeps a note. */
+const CHANCE_TO_STAY_NOTE = 0.15
+/** With no more known words than this share, the text is in another language. */
+const FOREIGN_SHARE = 0.5
 /** A longer text may open like a task and go on to be something else. */
 const LONGEST_PLAIN_TASK = 25
+
+function needsNoClassifier({ words }: Utterance, cue?: Cue): boolean {
+  const known = words.filter(({ key }) => WEIGHTS.has(key))
+  return (
+    cue?.explicit ||
+    (cue?.kind === 'task' && words.length <= LONGEST_PLAIN_TASK) ||
+    known.length <= words.length * FOREIGN_SHARE
+  )
+}
 
 function smartKind(input: SortInput): EntryKind {
   const utterance = readUtterance(input)
   const cue = findCue(utterance)
-  const byRule = cue?.kind ?? 'note'
-  const { words } = utterance
-  const known = words.filter(({ key }) => WEIGHTS.has(key))
-  const isSettled =
-    cue &&
-    (cue.explicit ||
-      (cue.kind === 'task' && words.length <= LONGEST_PLAIN_TASK))
-  if (isSettled || known.length <= words.length * LEAST_KNOWN) return byRule
-  const least = LEAST_CHANCE[cue ? 'withCue' : 'withoutCue']
+  if (needsNoClassifier(utterance, cue)) return cue?.kind ?? 'note'
+
   const chances = chancesOf(featuresOf(utterance), WEIGHTS)
-  return ENTRY_KINDS[chances.findIndex((chance) => chance > least)] ?? byRule
+  const chanceOf = (kind: EntryKind) => chances[ENTRY_KINDS.indexOf(kind)] ?? 0
+  const likeliest = ENTRY_KINDS.reduce((a, b) =>
+    chanceOf(b) > chanceOf(a) ? b : a
+  )
+  if (cue)
+    return chanceOf(likeliest) > CHANCE_TO_OVERRULE ? likeliest : cue.kind
+  return chanceOf('note') >= CHANCE_TO_STAY_NOTE ? 'note' : likeliest
 }
 
 /** The classifier tells the kind, and the phone's own rules do the rest. */

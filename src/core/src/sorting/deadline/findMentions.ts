@@ -115,6 +115,7 @@ function roleOf(
   const first = keyAt(words, from)
   const before = words[from - 1]?.pause ? '' : keyAt(words, from - 1)
   if (keyAt(words, to) === 'reminder') return 'time'
+  if (clock && /^an?$/.test(before)) return 'topic'
   if (DISMISSALS.test(before) || keyAt(words, to) === 'ago') return null
   if (first === 'from' && !clock) return null
   const isPossessive =

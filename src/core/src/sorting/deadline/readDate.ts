@@ -7,6 +7,7 @@ import { nextDayCalled, shiftMonth, withDate } from './calendar'
 import type { Context, Reader, Reading } from './reading'
 import { countsSomething } from './readClock'
 
+const BEFORE_MONTH = phrases('day? of, on, in')
 const OF_MONTH = phrases('of? the|this|next|every|each month')
 const CENTURY = phrases('twenty, two thousand and?')
 const CLOCK_WORDS = phrases('am, pm, oclock')
@@ -73,7 +74,7 @@ const readDayFirst: Reader = (context, at) => {
   const link = keyAt(words, date.to)
   const monthAt =
     date.to +
-    (link === 'of' || (date.ordinal && /^(on|in)$/.test(link)) ? 1 : 0)
+    (link === 'of' || date.ordinal ? BEFORE_MONTH.lengthAt(words, date.to) : 0)
   const month = MONTHS.get(keyAt(words, monthAt))
   if (month)
     return lead === 'at' && !date.ordinal

@@ -12,9 +12,10 @@ export const COMPOUNDS = phrases(`
   mac|macaroni and|n cheese, half and half, fish and chips, sweet and sour, hot and sour
   salt and vinegar crisps|chips?, cheese and onion crisps|chips|pasty, cream and onion chips|crisps|dip
   salt and pepper shaker|shakers|grinder|grinders|mill|mills, oil and vinegar dressing
-  head and shoulders shampoo?, arm and hammer, ben and jerrys, m and ms, johnson and johnson
-  black and decker, bath and body, flea and tick, cold and flu, cough and cold, day and night
-  pork and beans, cookies and cream, gin and tonic, fruit and nut, spic and span, a and w
+  head and shoulders shampoo?, arm and hammer detergent|toothpaste?, ben and jerrys ice?
+  m and ms, johnson and johnson
+  black and decker *, bath and body *, flea and tick *, cold and flu *, cough and cold *
+  pork and beans, cookies and cream ice?, gin and tonic, fruit and nut chocolate|granola?, spic and span, a and w
   bread and butter pickles|pudding, wash and go, rock and roll, nuts and bolts, pots and pans
   bed and breakfast, hook and loop, weed and feed, surf and turf, chips and dip bowl
   ham|tomato|leek|carrot|chicken|steak|lemon|honey|spinach|butter and * soup|pie|sandwich|sandwiches|tea|quiche|ravioli

@@ -32,6 +32,7 @@ export const HERBS = `
 /** Things that can be a whole item, in the singular where they have one. */
 export const GOODS = wordSet(`
   ${FRUIT} ${VEGETABLES} ${MEAT} ${NUTS} ${CHEESES} ${HERBS}
+  andouille bratwurst kielbasa venison
   anchovy brisket burger hamburger hotdog lunchmeat meatball mince mussel oyster
   pancetta pastrami prosciutto sardine scallop steak tempeh tofu
   butter buttermilk cheese cream creamer custard egg ghee kefir margarine milk yoghurt yogurt

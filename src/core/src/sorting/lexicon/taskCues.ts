@@ -16,6 +16,7 @@ export const TASK_LABELS = phrases(`
   add|create|make a? new? task|todo to|for|called?, add a? to do to?
   add to my|the? todo|task list, add to my|the? to do list, things to do
   i? dont|mustnt|cant forget to|about|that?, i? do|must not forget to|about|that?
+  i ${REALLY} dont want to forget to|about|that?
   dont let me forget to|about|that?, remember to, make|be sure to|i|we|you`)
 
 export const TASK_LIST_TARGETS = phrases(`

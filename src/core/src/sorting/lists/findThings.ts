@@ -1,4 +1,10 @@
-import { isPast, isPlural, isVerb, startsCommand } from '../language/grammar'
+import {
+  isPast,
+  isPlural,
+  isSmallWord,
+  isVerb,
+  startsCommand,
+} from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { keyAt, splitBefore, type Word } from '../language/words'
 import { DESCRIPTIONS } from '../lexicon/goods'
@@ -56,7 +62,7 @@ function startsTail(key: string): boolean {
     (PREPOSITIONS.has(key) && key !== 'of') ||
     CLAUSE_OPENERS.has(key) ||
     SUBJECTS.has(key) ||
-    /^(too|please|not)$/.test(key)
+    /^(too|please|not|online|later|soon|again|sometime|next)$/.test(key)
   )
 }
 
@@ -200,6 +206,15 @@ function itemsBeforeList(words: Word[]): SpokenList | null {
 function firstItemAt(words: Word[], from: number): number {
   const key = keyAt(words, from)
   if (/^(me|us|is|of|with)$/.test(key)) return from + 1
+  // "Get Lisa a scarf" names who it is for first.
+  const isRecipient =
+    /^(an?|some)$/.test(keyAt(words, from + 1)) &&
+    !words[from]?.pause &&
+    !isSmallWord(key) &&
+    !isPlural(key) &&
+    !isQuantity(words, from) &&
+    !namesGoods(words.slice(from, from + 1))
+  if (isRecipient) return from + 1
   const aside = words.slice(from, from + LONGEST_ITEM)
   const colon = aside.findIndex(({ trail }) => /^:\s/.test(trail))
   if (colon >= 0) return from + colon + 1

@@ -56,6 +56,9 @@ function startsItem(words: Word[], at: number, run: Word[]): boolean {
   const [previous, key] = [keyAt(words, at - 1), keyAt(words, at)]
   if ([previous, key].some((word) => word === 'of' || word === 'or'))
     return false
+  const endsPair =
+    keyAt(run, run.length - 2) === 'and' && !DESCRIPTIONS.has(previous)
+  if (endsPair && isIn(GOODS, key)) return true
   const isMeasure =
     isIn(UNITS, previous) &&
     !namesGoods(run.slice(-2, -1)) &&

@@ -48,6 +48,8 @@ test.each(
     'Buy presents for Ann, Bo and Cy',
     'Pick up Ella and Max from school',
     'Pick up the prescription and drop it at the flat',
+    'Get quotes for paint and plaster',
+    'Make a list of pros and cons',
     'Get the coat washed and ironed',
     'Wash, dry and fold the towels',
     'When I get home water the plants',

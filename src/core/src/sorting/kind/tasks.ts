@@ -6,6 +6,7 @@ import {
   startsUnannounced,
 } from '../language/grammar'
 import { firstSentence, keyAt, type Word } from '../language/words'
+import { LIST_HEADINGS } from '../lexicon/listCues'
 import { SUBJECTS } from '../lexicon/smallWords'
 import {
   APPOINTMENTS,
@@ -31,7 +32,7 @@ import {
   MODALS,
   PLAIN_VERBS,
 } from '../lexicon/verbs'
-import { isBareList, LIST_HEADINGS } from '../lists/findThings'
+import { isBareList } from '../lists/findThings'
 import { namesGoods } from '../lists/splitGoods'
 import type { Utterance } from '../utterance'
 

@@ -1,4 +1,4 @@
-import { anyOf, phrases, wordSet } from '../language/phrases'
+import { phrases, wordSet } from '../language/phrases'
 
 const REALLY = 'really|still|also|just|definitely|probably|urgently|absolutely?'
 const LINK = 'to|that|about|of|for?'
@@ -92,7 +92,3 @@ export const CHORES = wordSet(`
   payment payments renewal appointment appt bill bills registration application
   repair repairs cleaning cleanup pickup shopping homework laundry dishes paperwork
   reservation reservations refill taxes`)
-
-export const LIST_NAMES = anyOf(`
-  shopping grocery groceries packing supermarket pharmacy hardware costco errand
-  errands chore chores`)

@@ -1,0 +1,26 @@
+import { anyOf, phrases } from '../language/phrases'
+
+const LIST_NAMES = anyOf(`
+  shopping grocery groceries packing supermarket pharmacy hardware costco errand
+  errands chore chores`)
+
+export const LIST_HEADINGS = phrases(`
+  my|the|new? ${LIST_NAMES} list, checklist, groceries, errands
+  things|stuff to buy|get|pack|bring`)
+export const BUYING = phrases(`
+  buy, purchase, order, reorder, pack, restock, shop|shopping for, stock up on`)
+/** These take people and chores too, so what follows must include known goods. */
+export const FETCHING = phrases(`
+  get, grab, pick up, pickup, bring, take, fetch, collect, need, needs, add, out of, low on
+  store|shop|shops|supermarket|market|pharmacy|chemist|stop for, stop|go|pop|swing by|at|to|into * for`)
+export const LIST_MENTIONS = phrases(
+  `${LIST_NAMES}? list|checklist, groceries, shopping, things|stuff to buy|get|pack|bring`
+)
+export const LIST_TARGETS = phrases(
+  'to|on|onto|in my|the|our|a? *? *? list|cart|basket'
+)
+const TAKING_BACK = 'no wait|sorry, sorry? i mean'
+export const RETRACTIONS = phrases(TAKING_BACK)
+export const SEPARATORS = phrases(
+  `and, also, plus, then, oh, maybe, as well as, ${TAKING_BACK}`
+)

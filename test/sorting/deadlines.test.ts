@@ -53,6 +53,7 @@ test.each(
   [
     'Put on sun cream',
     'Call April',
+    'Call Bo at 555 0123',
     'Give May two tickets',
     'Revise for 2 hours',
     'Look at 4 more flats',

@@ -10,6 +10,7 @@ const SAID = {
     'Tell Ivo I had a dream about him',
     "I don't want to forget to vote",
     'Descale the kettle',
+    'Make a note to ring Bo',
     'Double check the totals',
     'Note to self, cancel the paper',
     'Order roses and have them sent to Nan',
@@ -28,6 +29,7 @@ const SAID = {
   note: [
     'The spare key is in the blue pot',
     'Call quality was poor',
+    'Groceries are so expensive now',
     'Review meetings take too long',
     'Report shows a drop in traffic',
     'Check in is at the side door',

@@ -78,6 +78,12 @@ test('only a project that exists is taken from the words', () => {
     title: 'Buy glue for my art project',
     projectId: null,
   })
+  expect(say('Add call Bo to my work project', { projects }).title).toBe(
+    'Call Bo'
+  )
+  expect(say('Write to the work project lead', { projects }).title).toBe(
+    'Write to the work project lead'
+  )
   expect(say('Walk to work', { projects }).projectId).toBeNull()
 })
 

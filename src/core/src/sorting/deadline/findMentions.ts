@@ -122,7 +122,7 @@ function roleOf(
     /(day|morrow|night)s$/.test(keyAt(words, to - 1)) &&
     !/^(days|nights)$/.test(keyAt(words, to - 1)) &&
     (!endsPhrase(words, to) || /['’]/.test(words[to - 1]?.text ?? ''))
-  if (isPossessive) return 'topic'
+  if (isPossessive || (from === 0 && keyAt(words, to) === 'is')) return 'topic'
   if (
     TOPIC_LEADS.test(before) &&
     !/^(her|to)$/.test(before) &&

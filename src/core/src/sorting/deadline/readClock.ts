@@ -134,12 +134,13 @@ function readFace(context: Context, at: number): Face | null {
   return face.hour > 12 ? { ...read, half: 'pm' } : read
 }
 
-/** "3 more flats", "12 Oak Street", "two tickets". */
+/** "3 more flats", "12 Oak Street", "two tickets", "555 0123". */
 export function countsSomething(words: Word[], at: number): boolean {
   if (words[at - 1]?.pause) return false
   const next = keyAt(words, at)
   return (
     COUNTED.has(next) ||
+    /^\d{3,}$/.test(next) ||
     (isPlural(next) && !WEEKDAYS.has(next)) ||
     (!endsPhrase(words, at) &&
       words.slice(at, at + 3).some(({ key }) => STREETS.has(key)))

@@ -14,7 +14,7 @@ const EVENING = 17 * 60
 const MORNING_THINGS = phrases('wake, get up, alarm, breakfast, sunrise')
 const EVENING_THINGS = phrases(`
   dinner|supper|drinks|party|movie|film|cinema|concert|gig|pub|theatre|theater|bed|bedtime|restaurant
-  a table`)
+  a table, book club`)
 
 const minutesOf = ({ hour, minute }: Clock, half: Half) =>
   (hour % 12) * 60 + minute + (half === 'pm' ? NOON : 0)

@@ -2,6 +2,7 @@ import {
   isPast,
   isSmallWord,
   isVerb,
+  opensWithSubject,
   startsCommand,
   startsUnannounced,
 } from '../language/grammar'
@@ -46,8 +47,13 @@ const isStatement = (words: Word[]) =>
   )
 
 export function asksForTask({ gist }: Utterance): boolean {
-  return [REMINDER_REQUESTS, TASK_LABELS, LIST_HEADINGS].some((cues) =>
-    cues.startAt(gist, 0)
+  if (REMINDER_REQUESTS.startAt(gist, 0)) return true
+  const at = TASK_LABELS.lengthAt(gist, 0) || LIST_HEADINGS.lengthAt(gist, 0)
+  // In "groceries are dear", the label is only a subject.
+  return (
+    at > 0 &&
+    (startsCommand(gist, at) ||
+      !opensWithSubject(gist.slice(0, at + FEW_WORDS)))
   )
 }
 

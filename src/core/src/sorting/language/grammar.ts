@@ -70,7 +70,7 @@ export function endsPhrase(words: Word[], at: number): boolean {
 }
 
 /** "Call quality was poor": a verb turns up before any other subject does. */
-function opensWithSubject(clause: Word[]): boolean {
+export function opensWithSubject(clause: Word[]): boolean {
   for (let at = 1; at < clause.length; at++) {
     const key = keyAt(clause, at)
     if (clause[at - 1]?.pause || SUBJECTS.has(key) || CLAUSE_OPENERS.has(key))

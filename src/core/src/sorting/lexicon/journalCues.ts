@@ -82,12 +82,12 @@ export const RECORD_VERBS = wordSet(`
 
 export const NOTE_LABELS = phrases(`
   a? quick|new|mental? note to my? self|myself that?, a? quick|new|mental? note that?
-  make|take|add a quick? note that|of?, jot|write|note this? down that, write this down
+  make|take|add a quick? note that|of|to?, jot|write|note this? down that, write this down
   fyi, for the record, for future? reference, remember that, keep in mind that?`)
 
 /** These open a note and belong in its title. */
 export const NOTE_OPENINGS = phrases(`
   a|an|another|random|quick? idea|ideas, a|another|random|quick|shower thought, thought|thoughts on|for
   app|gift|business|story|blog|product|book|song|startup|essay|feature|podcast|video|dinner idea|ideas
-  i had|have an idea, what if, i wonder, fun fact, quote, recipe, tip, question for
+  i had|have an idea, what if, i wonder, fun fact, recipe, quote|tip|question for|from
   notes from|on|for, meeting|lecture|class|interview|standup notes`)

@@ -1,3 +1,4 @@
+import { endsPhrase, startsCommand } from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { keyAt, splitWords, type Word } from '../language/words'
 import type { SortInput } from '../types'
@@ -15,8 +16,12 @@ const FILINGS = phrases(`
 
 /** "For my work project" only files a task; "finish my work project" is the task. */
 function filingWords(words: Word[], from: number, to: number): Word[] {
-  for (let at = Math.max(0, from - LONGEST_FILING); at < from; at++)
-    if (at + FILINGS.lengthAt(words, at) >= from) return words.slice(at, to)
+  for (let at = Math.max(0, from - LONGEST_FILING); at < from; at++) {
+    if (at + FILINGS.lengthAt(words, at) < from) continue
+    if (at > 0 && !endsPhrase(words, to)) return []
+    const addsCommand = keyAt(words, 0) === 'add' && startsCommand(words, 1)
+    return [...words.slice(0, addsCommand ? 1 : 0), ...words.slice(at, to)]
+  }
   return from === 0 && words[to - 1]?.pause ? words.slice(0, to) : []
 }
 

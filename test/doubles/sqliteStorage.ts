@@ -6,15 +6,16 @@ const sqlite = await loadSqlite()
 /** react-native-sqlite-storage, on a real SQLite. */
 export function sqliteStorageDouble() {
   const stored = new Map()
+  const opened = new Set()
   let promises = false
 
   function connect(database) {
-    let open = true
+    opened.add(database)
     let running = 0
     const execute = (sql, params) =>
       database.selectObjects(sql, params?.length ? params : undefined)
     async function transaction(work) {
-      if (!open) await new Promise(() => {})
+      if (!opened.has(database)) await new Promise(() => {})
       running += 1
       await nextTick()
       running -= 1
@@ -38,7 +39,7 @@ export function sqliteStorageDouble() {
         ),
       async close() {
         if (running > 0) throw new Error('a transaction is in progress')
-        open = false
+        opened.delete(database)
       },
     }
   }

@@ -15,11 +15,19 @@ function rethrow(cause: unknown): never {
 
 export function createSqlDriver(sqlite: typeof SQLite): SqlDriver {
   sqlite.enablePromise(true)
+  const owners = new Map<string, Mutex>()
 
   async function open(name: string): Promise<SqlConnection> {
+    // Opens of one name share a handle, which an app that Android is rebuilding has yet to close.
+    const owner = owners.get(name) ?? new Mutex()
+    owners.set(name, owner)
+    const release = await owner.acquire()
     const database = await sqlite
       .openDatabase({ name, location: 'default' })
-      .catch(rethrow)
+      .catch((cause: unknown) => {
+        release()
+        return rethrow(cause)
+      })
     const turns = new Mutex()
     let closed = false
 
@@ -41,7 +49,7 @@ export function createSqlDriver(sqlite: typeof SQLite): SqlDriver {
       close: () =>
         inTurn(async () => {
           closed = true
-          await database.close()
+          await database.close().finally(release)
         }),
     }
   }

@@ -1,5 +1,6 @@
 import type { Ref } from 'react'
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -28,6 +29,9 @@ export function Input({
   ...props
 }: InputProps) {
   const { colors, dark, textScale } = useTheme()
+  const { lineHeight, ...face } = typeStyle(variant, textScale)
+  // On iOS a line height pushes a single line off centre, and lets it wrap out of sight.
+  const plainLine = Platform.OS === 'ios' && !props.multiline
   return (
     <TextInput
       aria-label={label}
@@ -37,7 +41,8 @@ export function Input({
       {...props}
       style={[
         styles.input,
-        typeStyle(variant, textScale),
+        face,
+        plainLine ? { minHeight: lineHeight } : { lineHeight },
         { color: colors[color] },
         style,
       ]}
@@ -55,6 +60,8 @@ export function GrowingInput({
       <Text
         aria-hidden
         variant={props.variant}
+        // Android breaks a field's lines this way, and other text more cleverly.
+        textBreakStrategy="simple"
         style={[props.style, styles.copy]}
       >
         {`${props.value || (props.placeholder ?? '')}\u200b`}
@@ -62,6 +69,7 @@ export function GrowingInput({
       <Input
         multiline
         scrollEnabled={false}
+        textBreakStrategy="simple"
         {...props}
         style={[props.style, StyleSheet.absoluteFill, styles.overlay]}
       />

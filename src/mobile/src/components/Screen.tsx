@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EDGE, themedStyles } from '@/theme'
 import { ToastOutlet } from './ToastOutlet'
+import { useInheritedKeyboard } from './useInheritedKeyboard'
 
 interface Props extends PropsWithChildren {
   header?: ReactNode
@@ -25,6 +26,7 @@ export function Screen({ header, footer, floating, children }: Props) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  const keyboardHeight = useInheritedKeyboard()
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -32,7 +34,7 @@ export function Screen({ header, footer, floating, children }: Props) {
         styles.screen,
         {
           paddingTop: Math.max(insets.top, 12),
-          marginBottom: aboveTabBar ? 0 : insets.bottom,
+          marginBottom: aboveTabBar ? 0 : insets.bottom + keyboardHeight,
         },
       ]}
     >

@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react'
+import { type PropsWithChildren, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -27,6 +28,10 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
   const styles = useStyles()
   const still = useReducedMotion()
   const insets = useSafeAreaInsets()
+  // A keyboard left open by the screen behind would cover the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+  }, [])
   return (
     <Modal
       animationType={still ? 'none' : 'fade'}
@@ -41,7 +46,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
           behavior="padding"
           style={[styles.frame, { paddingTop: insets.top + EDGE }]}
         >
-          <View style={styles.sheet}>
+          <View onAccessibilityEscape={onClose} style={styles.sheet}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               bounces={false}

@@ -1,5 +1,6 @@
 import type { Ref } from 'react'
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -39,7 +40,8 @@ export function Touchable({
   }
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       {...spaceKey}
       {...props}
       onPress={() => onPress?.()}

@@ -21,7 +21,10 @@ module.exports = (api) => ({
       inlineSettings,
       readBuildSettings(process.env, { release: api.env('production') }),
     ],
-    ['module-resolver', { alias: { '@': join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      { alias: { '@': join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] },
+    ],
     // zod needs this, and the worklets plugin must come last.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

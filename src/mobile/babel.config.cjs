@@ -1,4 +1,3 @@
-const { join } = require('node:path')
 const readBuildSettings = require('./build.config.cjs')
 
 const inlineSettings = ({ types }, settings) => ({
@@ -21,10 +20,7 @@ module.exports = (api) => ({
       inlineSettings,
       readBuildSettings(process.env, { release: api.env('production') }),
     ],
-    [
-      'module-resolver',
-      { alias: { '@': join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] },
-    ],
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
     // zod needs this, and the worklets plugin must come last.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

@@ -19,7 +19,7 @@ export async function tour(phone, shot) {
       ),
     ]
   )
-  await phone.restart()
+  await phone.page.reload()
   await phone.openTab('Journal')
   await phone.heading('Yesterday').waitFor()
   await shot('diary')

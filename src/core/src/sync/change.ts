@@ -7,7 +7,7 @@ import {
   TABLE_NAMES,
   type TableName,
 } from '../model'
-import { BODY_HISTORY_PREFIX } from './bodyHistory'
+import { isBodyHistory } from './bodyHistory'
 import { isStampedField } from './edit'
 import { STAMP_PATTERN, type Stamped, type Stamps } from './stamps'
 
@@ -43,11 +43,33 @@ export function parentId({ table, row }: RowChange): string | null {
 
 const MAX_STAMPS = 200
 
+const anyObject = z.custom<Record<string, unknown>>(
+  (value) =>
+    typeof value === 'object' && value !== null && !Array.isArray(value)
+)
+
 const envelopeSchema = z.object({
   table: z.enum(TABLE_NAMES),
-  row: z.custom<object>((row) => typeof row === 'object'),
-  stamps: z.record(z.string().max(64), z.string().regex(STAMP_PATTERN)),
+  row: anyObject,
+  stamps: anyObject,
 })
+
+/** Most of a row's stamps are alike, and a schema would check each on every push. */
+function areStamps(
+  table: TableName,
+  stamps: Record<string, unknown>
+): stamps is Stamps {
+  const keys = Object.keys(stamps)
+  return (
+    keys.length <= MAX_STAMPS &&
+    keys.every((key) => isStampedField(table, key) || isBodyHistory(key)) &&
+    Object.values(stamps).every(
+      (stamp, index, all) =>
+        typeof stamp === 'string' &&
+        ((index > 0 && stamp === all[0]) || STAMP_PATTERN.test(stamp))
+    )
+  )
+}
 
 /** There is one Inbox and one row of settings, and neither can be deleted. */
 function keepsFixedRows({ table, id, row }: RowChange): boolean {
@@ -61,17 +83,11 @@ export function readChange(pushed: unknown): RowChange | null {
   const envelope = envelopeSchema.safeParse(pushed).data
   if (!envelope) return null
   const { table, stamps } = envelope
-  const row = rowSchemas[table].safeParse({
-    ...envelope.row,
-    remoteKey: null,
-  }).data
-  const keys = Object.keys(stamps)
-  if (!row || row.id !== row.id.toLowerCase() || keys.length > MAX_STAMPS)
+  const row = rowSchemas[table].safeParse(
+    table === 'recordings' ? { ...envelope.row, remoteKey: null } : envelope.row
+  ).data
+  if (!row || row.id !== row.id.toLowerCase() || !areStamps(table, stamps))
     return null
-
   const change = changeOf(table, { row, stamps })
-  const knowsStamps = keys.every(
-    (key) => isStampedField(table, key) || key.startsWith(BODY_HISTORY_PREFIX)
-  )
-  return knowsStamps && keepsFixedRows(change) ? change : null
+  return keepsFixedRows(change) ? change : null
 }

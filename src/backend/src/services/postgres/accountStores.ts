@@ -1,6 +1,7 @@
 import { type Kysely, type RawBuilder, sql } from 'kysely'
 import type { AccountStore, RemovalQueue } from '../../ports'
 import { lockedAccount } from './lockedAccount'
+import { PREPARED } from './preparing'
 import type { Tables } from './tables'
 
 const positionOf = (db: Kysely<Tables>, userId: string) =>
@@ -11,6 +12,7 @@ const positionOf = (db: Kysely<Tables>, userId: string) =>
       sql<string>`(SELECT epoch FROM server_epoch)`.as('epoch'),
     ])
     .where('id', '=', userId)
+    .modifyFront(PREPARED)
 
 /** Else an account that is larger than the statistics say is sorted for every page. */
 const inIndexOrder = <R>(db: Kysely<Tables>, query: RawBuilder<R>) =>

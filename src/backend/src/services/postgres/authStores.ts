@@ -6,6 +6,7 @@ import type {
   SessionStore,
   UserStore,
 } from '../../ports'
+import { PREPARED } from './preparing'
 import { type Tables, toDate, toTime } from './tables'
 
 function toUser(row: Selectable<Tables['users']>): User {
@@ -71,6 +72,7 @@ export const sessionStore = (db: Kysely<Tables>): SessionStore => ({
       .selectAll('users')
       .where('tokenHash', '=', tokenHash)
       .where('expiresAt', '>', new Date(now))
+      .modifyFront(PREPARED)
       .executeTakeFirst()
     if (!row) return undefined
     return row.id ? toUser(row as Selectable<Tables['users']>) : 'deleted'

@@ -8,6 +8,7 @@ import { codeStore, counterStore, sessionStore, userStore } from './authStores'
 import * as firstRelease from './migrations/001-first-release'
 import * as syncPasskeysMedia from './migrations/002-sync-passkeys-media'
 import { challengeStore, passkeyStore } from './passkeyStores'
+import { preparing } from './preparing'
 import type { Tables } from './tables'
 
 const MIGRATIONS = {
@@ -50,7 +51,7 @@ export async function connectPostgres(url: string) {
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin()],
   })
   const provider = { getMigrations: async () => MIGRATIONS }

@@ -2,6 +2,7 @@ import type { SyncPosition } from '@voice-do-diary/core/api'
 import type { Change } from '@voice-do-diary/core/sync'
 import { type Selectable, sql, type Transaction } from 'kysely'
 import type { LockedAccount, StoredRow } from '../../ports'
+import { PREPARED } from './preparing'
 import { type Tables, toDate, toTime } from './tables'
 
 const toStored = (rows: Selectable<Tables['syncedRows']>[]): StoredRow[] =>
@@ -50,7 +51,7 @@ export function lockedAccount(
         .map(({ change }) => JSON.stringify(change))
         .join('\n')
       await sql`
-        WITH counter AS (
+        ${PREPARED} WITH counter AS (
           UPDATE users SET sync_counter = sync_counter + ${rows.length}
           WHERE id = ${userId}
           RETURNING id AS user_id, sync_counter - ${rows.length} AS before
@@ -71,7 +72,7 @@ export function lockedAccount(
         ON CONFLICT (user_id, id, table_name) DO UPDATE SET
           seq = excluded.seq, entry_id = excluded.entry_id, purged = excluded.purged,
           deleted_at = excluded.deleted_at, due_at = excluded.due_at, change = excluded.change
-      `.execute(db)
+      `.execute(db.withoutPlugins())
     },
 
     async bytesBeside(recordingId) {

@@ -58,8 +58,8 @@ export function createSimulator({ stores, media }) {
         throw new Error('The request is held up')
       }
       const reply = await send(url, init)
-      if (!troubled) return reply
       await notePurges()
+      if (!troubled) return reply
       if (!device.undoing && dice.chance(0.15))
         await device.undisturbed(() => user.edit(device))
       if (dice.chance(0.05)) await sync(dice.pick(devices))
@@ -110,6 +110,8 @@ export function createSimulator({ stores, media }) {
 
     async function wait(ms) {
       await server.wait(ms)
+      // A run can outlast a token.
+      account = await server.signUp(account)
       await notePurges()
     }
 
@@ -124,6 +126,7 @@ export function createSimulator({ stores, media }) {
       account = await server.signUp()
       await accounts.lock(account.id, (it) => it.write(backup))
       await stores.changeEpoch()
+      noted = 0
     }
 
     async function takeStep() {

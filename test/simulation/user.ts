@@ -8,8 +8,8 @@ export function createUser(dice) {
     edits: [],
     /** Each word added to a body: `{entryId, word}`. */
     words: [],
-    /** Entries with a delete that was not undone. */
-    leftDeleted: new Set(),
+    /** Each delete of an entry, with the recordings that its Undo gave back. */
+    entryDeletes: [],
   }
   let serial = 0
   const word = () => `<${++serial}>`
@@ -104,7 +104,7 @@ export function createUser(dice) {
       important: dice.chance(0.5),
     })),
     change('entries', ({ id }) => {
-      record.leftDeleted.add(id)
+      record.entryDeletes.push({ entryId: id, spared: [] })
       return { deleted: true }
     }),
     change('checklistItems', ({ done }) =>
@@ -128,19 +128,21 @@ export function createUser(dice) {
     deleteThenUndo: (device, meanwhile) =>
       on('entries', async (_, { id }) => {
         await update(device, 'entries', id, { deleted: true })
-        if ((await meanwhile()) === 'killed') return record.leftDeleted.add(id)
+        const spared = []
+        record.entryDeletes.push({ entryId: id, spared })
+        if ((await meanwhile()) === 'killed') return
         // That sync may have told of an older delete, long since purged.
         if (!(await device.database.find('entries', id))) return
         const wasDeleted = (await device.database.find('entries', id)).deleted
         await update(device, 'entries', id, { deleted: false })
-        if (!wasDeleted) return
         const kept = await device.database.select(
           'recordings',
           'WHERE entryId = ? AND deleted = 0',
           [id]
         )
-        for (const recording of kept)
-          await note(device, 'recordings', recording.id, {})
+        spared.push(...kept.map((recording) => recording.id))
+        if (wasDeleted)
+          for (const it of spared) await note(device, 'recordings', it, {})
       })(device),
   }
 }

@@ -45,7 +45,7 @@ export function* divergences(server, rows, name) {
 }
 
 /** `purged` holds, for each row that was ever purged, the latest delete behind it. */
-export function* losses(rows, { edits, words, leftDeleted }, purged) {
+export function* losses(rows, { edits, words, entryDeletes }, purged) {
   const latest = new Map()
   for (const edit of edits) {
     const key = `${keyOf(edit.table, edit.id)}/${edit.field}`
@@ -65,7 +65,11 @@ export function* losses(rows, { edits, words, leftDeleted }, purged) {
       (it) => purged.get(it) >= stamp
     )
     const wentWithEntry =
-      table === 'recordings' && leftDeleted.has(entryId) && !row
+      table === 'recordings' &&
+      !row &&
+      entryDeletes.some(
+        (it) => it.entryId === entryId && !it.spared.includes(id)
+      )
     if (!erased && !wentWithEntry && !isDeepStrictEqual(row?.[field], value))
       yield `lost edit: ${field} of ${key}`
   }

@@ -2,8 +2,10 @@ import { audioFileName, type Recording } from '@voice-do-diary/core/model'
 import { dayOf } from '@voice-do-diary/core/time'
 import { decodeRow, placeholders } from '@/db'
 import type { Draft } from '@/features/drafts'
-import { eachPage, VISIBLE } from './contents'
+import { eachPage } from './contents'
 import type { ExportJob } from './job'
+
+const HANDFUL_BYTES = 1_500_000
 
 /** What a saved recording and a draft's have in common. */
 export type Sound = Pick<
@@ -21,42 +23,57 @@ const nameOf = ({ id, mediaType, createdAt }: Sound) =>
 export const zippedAt = ({ absent }: ExportJob, sound: Sound) =>
   absent.has(sound.id) ? null : nameOf(sound)
 
+/** Small files are read a few at once, so that their waits for the disk overlap. */
+function inHandfuls(recordings: Recording[]): Recording[][] {
+  const handfuls: Recording[][] = []
+  let room = -1
+  for (const recording of recordings) {
+    room -= recording.sizeBytes
+    if (room < 0) {
+      handfuls.push([])
+      room = HANDFUL_BYTES - recording.sizeBytes
+    }
+    handfuls.at(-1)?.push(recording)
+  }
+  return handfuls
+}
+
 export async function writeAudio(job: ExportJob): Promise<void> {
   const { database, files, zip, absent } = job
 
-  // A file that is there but cannot be read must fail the export.
-  const readIfThere = (path: string) =>
-    files.read(path).catch(async (error: unknown) => {
+  async function readIfThere(path?: string) {
+    if (!path) return null
+    return files.read(path).catch(async (error: unknown) => {
+      // A file that is there but cannot be read must fail the export.
       if ((await files.size(path)) !== null) throw error
       return null
     })
-
-  async function copy(sound: Sound, path?: string) {
-    const bytes = path ? await readIfThere(path) : null
-    if (bytes) await zip.addAudio(nameOf(sound), bytes)
-    else absent.add(sound.id)
-    if (path) job.advance(1, bytes?.length)
   }
 
-  await eachPage(
-    database,
-    'recordings',
-    VISIBLE.recordings,
-    async (rows, ids) => {
-      const held = await database.query<{ id: string; path: string }>(
-        `SELECT recordingId AS id, localPath AS path FROM audioFiles
+  async function add(sound: Sound, bytes?: Uint8Array | null) {
+    if (!bytes) return void absent.add(sound.id)
+    await zip.addAudio(nameOf(sound), bytes)
+    job.advance(1, bytes.length)
+  }
+
+  await eachPage(database, 'recordings', async (rows, ids) => {
+    const held = await database.query<{ id: string; path: string }>(
+      `SELECT recordingId AS id, localPath AS path FROM audioFiles
        WHERE recordingId IN (${placeholders(ids)})`,
-        ids
+      ids
+    )
+    const paths = new Map(held.map(({ id, path }) => [id, path]))
+    const recordings = rows.map((row) => decodeRow('recordings', row))
+    for (const handful of inHandfuls(recordings)) {
+      const audio = await Promise.all(
+        handful.map(({ id }) => readIfThere(paths.get(id)))
       )
-      const paths = new Map(held.map(({ id, path }) => [id, path]))
-      for (const row of rows) {
-        const recording = decodeRow('recordings', row)
-        await copy(recording, paths.get(recording.id))
-      }
+      for (const [index, recording] of handful.entries())
+        await add(recording, audio[index])
     }
-  )
+  })
   for (const draft of job.drafts) {
     const sound = soundOf(draft)
-    if (sound) await copy(sound, draft.audio?.path)
+    if (sound) await add(sound, await readIfThere(draft.audio?.path))
   }
 }

@@ -16,7 +16,7 @@ const underLiveEntry = (table: TableName) =>
    WHERE own.deleted = 0 AND parent.deleted = 0`
 
 /** What the user can see in the app. Each follows `FROM`, as `own`. */
-export const VISIBLE: Record<TableName, string> = {
+const VISIBLE: Record<TableName, string> = {
   projects: live('projects'),
   entries: live('entries'),
   checklistItems: underLiveEntry('checklistItems'),
@@ -28,7 +28,7 @@ export const VISIBLE: Record<TableName, string> = {
 export const isFiled = (kind: EntryKind) => kind === 'task' || kind === 'note'
 
 /** Tasks and notes go by project, with open tasks first; the journal by date. */
-export function inReadingOrder(kind: EntryKind): string {
+function inReadingOrder(kind: EntryKind): string {
   const wanted = `WHERE own.deleted = 0 AND own.kind = '${kind}'`
   return isFiled(kind)
     ? `entries own LEFT JOIN projects ON projects.id = own.projectId
@@ -37,23 +37,44 @@ export function inReadingOrder(kind: EntryKind): string {
     : `entries own ${wanted} ORDER BY own.entryDate, own.createdAt`
 }
 
-/**
- * Reads whole rows a page at a time. Their ids are listed first, so a sync
- * that lands meanwhile cannot make the export skip or repeat one.
- */
+type Visit = (rows: SqlRow[], ids: string[]) => Promise<void>
+
+/** Reads what is visible of a table, a page at a time. */
 export async function eachPage(
   database: Database,
   table: TableName,
-  source: string,
-  visit: (rows: SqlRow[], ids: string[]) => Promise<void>
+  visit: Visit
+): Promise<void> {
+  let last: string | undefined = ''
+  while (last !== undefined) {
+    const rows: SqlRow[] = await database.query(
+      `SELECT own.* FROM ${VISIBLE[table]} AND own.id > ? ORDER BY own.id LIMIT ${PAGE_ROWS}`,
+      [last]
+    )
+    const ids = rows.map(({ id }) => String(id))
+    await visit(rows, ids)
+    last = ids[PAGE_ROWS - 1]
+  }
+}
+
+/**
+ * Reads one kind of entry in reading order. The ids are listed first, so a
+ * sync that moves an entry meanwhile cannot have it skipped or repeated.
+ */
+export async function eachPageOfKind(
+  database: Database,
+  kind: EntryKind,
+  visit: Visit
 ): Promise<void> {
   const listed = (
-    await database.query<{ id: string }>(`SELECT own.id AS id FROM ${source}`)
+    await database.query<{ id: string }>(
+      `SELECT own.id AS id FROM ${inReadingOrder(kind)}`
+    )
   ).map(({ id }) => id)
   for (let from = 0; from < listed.length; from += PAGE_ROWS) {
     const ids = listed.slice(from, from + PAGE_ROWS)
     const rows = await database.query(
-      `SELECT * FROM ${table} WHERE id IN (${placeholders(ids)})`,
+      `SELECT * FROM entries WHERE id IN (${placeholders(ids)})`,
       ids
     )
     const byId = new Map(rows.map((row) => [row.id, row]))

@@ -4,7 +4,7 @@ import { decodeStamped } from '@/db'
 import type { Draft } from '@/features/drafts'
 import type { SqlRow } from '@/ports'
 import { soundOf, zippedAt } from './audio'
-import { eachPage, VISIBLE } from './contents'
+import { eachPage } from './contents'
 import type { ExportJob } from './job'
 
 /** Goes up when a field is removed or changes meaning. See docs/export.md. */
@@ -61,7 +61,7 @@ export function writeJson(job: ExportJob): Promise<void> {
 
     for (const table of TABLE_NAMES) {
       await list(table, (add) =>
-        eachPage(job.database, table, VISIBLE[table], async (rows) => {
+        eachPage(job.database, table, async (rows) => {
           await add(rows.map((row) => exportedRow(job, table, row)))
           if (table === 'entries') job.advance(rows.length)
         })

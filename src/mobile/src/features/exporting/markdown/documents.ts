@@ -5,7 +5,7 @@ import {
 } from '@voice-do-diary/core/model'
 import { type Database, decodeRow, placeholders } from '@/db'
 import { soundOf } from '../audio'
-import { eachPage, inReadingOrder, VISIBLE } from '../contents'
+import { eachPage, eachPageOfKind } from '../contents'
 import type { ExportJob } from '../job'
 import type { WriteText } from '../zipWriter'
 import { inlineText } from './escape'
@@ -45,35 +45,25 @@ function writeEntries(
 ) {
   const { database } = job
   let section = ''
-  return eachPage(
-    database,
-    'entries',
-    inReadingOrder(kind),
-    async (rows, ids) => {
-      const items = await childrenOf(
-        database,
-        'checklistItems',
-        'sortOrder',
-        ids
-      )
-      const recordings = await childrenOf(
-        database,
-        'recordings',
-        'createdAt',
-        ids
-      )
-      let page = ''
-      for (const row of rows) {
-        const entry = decodeRow('entries', row)
-        const heading = passages.section(entry)
-        if (heading !== section) page += paragraphs(heading)
-        section = heading
-        page += passages.entry(entry, items(entry.id), recordings(entry.id))
-      }
-      await write(page)
-      job.advance(rows.length)
+  return eachPageOfKind(database, kind, async (rows, ids) => {
+    const items = await childrenOf(database, 'checklistItems', 'sortOrder', ids)
+    const recordings = await childrenOf(
+      database,
+      'recordings',
+      'createdAt',
+      ids
+    )
+    let page = ''
+    for (const row of rows) {
+      const entry = decodeRow('entries', row)
+      const heading = passages.section(entry)
+      if (heading !== section) page += paragraphs(heading)
+      section = heading
+      page += passages.entry(entry, items(entry.id), recordings(entry.id))
     }
-  )
+    await write(page)
+    job.advance(rows.length)
+  })
 }
 
 async function writeAbsences(
@@ -82,8 +72,7 @@ async function writeAbsences(
   write: WriteText
 ) {
   await write(paragraphs(t('exporting.file.aboutAbsent')))
-  const oldestFirst = `${VISIBLE.recordings} ORDER BY own.createdAt`
-  await eachPage(database, 'recordings', oldestFirst, async (rows) => {
+  await eachPage(database, 'recordings', async (rows) => {
     const recordings = rows
       .filter(({ id }) => absent.has(String(id)))
       .map((row) => decodeRow('recordings', row))

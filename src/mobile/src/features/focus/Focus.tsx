@@ -33,7 +33,7 @@ export function Focus({ taskId }: { taskId?: string }) {
   const attempt = useAttempt()
   const timer = useFocusTimer()
   const watched = useIsInFront() && timer?.status === 'running'
-  const [warned, setWarned] = useState(false)
+  const [bannerDismissed, setBannerDismissed] = useState(false)
   const [height, setHeight] = useState(Infinity)
   const room = height - UNDER_RING * textScale
 
@@ -63,12 +63,12 @@ export function Focus({ taskId }: { taskId?: string }) {
           contentContainerStyle={styles.content}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          {!warned && (
+          {!bannerDismissed && (
             <NotificationBanner
               topic="focus"
               dismiss={{
                 label: t('common.notNow'),
-                onPress: () => setWarned(true),
+                onPress: () => setBannerDismissed(true),
               }}
             />
           )}

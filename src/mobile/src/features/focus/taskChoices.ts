@@ -1,3 +1,4 @@
+import { inTaskOrder } from '@voice-do-diary/core/matrix'
 import type { Entry } from '@voice-do-diary/core/model'
 import type { Database } from '@/db'
 
@@ -9,17 +10,18 @@ export async function readTaskChoices(
   terms: string[],
   limit: number
 ): Promise<Entry[]> {
-  const words =
-    terms.length > 0 ? 'CROSS JOIN searchWords ON entryId = entries.id' : ''
+  const matching = `AND id IN (SELECT entryId FROM searchWords
+    WHERE kind = 'task'${' AND instr(words, ?)'.repeat(terms.length)})`
   const first = (deadline: string, count: number) =>
     database.select(
       'entries',
-      `${words} WHERE deleted = 0 AND entries.kind = 'task' AND status = 'open'
-         AND deadline ${deadline} ${'AND instr(words, ?) '.repeat(terms.length)}
-       ORDER BY deadline, important DESC, urgent DESC, entries.createdAt DESC
+      `INDEXED BY openTasks WHERE deleted = 0 AND kind = 'task' AND status = 'open'
+         AND deadline ${deadline} ${terms.length > 0 ? matching : ''}
+       ORDER BY deadline, important DESC, urgent DESC, createdAt DESC
        LIMIT ${count}`,
       terms
     )
-  const dated = await first('IS NOT NULL', limit)
-  return [...dated, ...(await first('IS NULL', limit - dated.length))]
+  const dated = await first(`> ''`, limit)
+  const undated = await first('IS NULL', limit - dated.length)
+  return inTaskOrder([...dated, ...undated])
 }

@@ -11,7 +11,6 @@ export function createPlayer(files: Files): Player {
     turn += 1
     clearInterval(ticker)
     audio.pause()
-    URL.revokeObjectURL(audio.src)
   }
 
   return {
@@ -24,6 +23,7 @@ export function createPlayer(files: Files): Player {
       const mine = turn
       const bytes = await files.read(path)
       if (mine !== turn) return
+      URL.revokeObjectURL(audio.src)
       audio.src = URL.createObjectURL(new Blob([bytes]))
       audio.currentTime = fromMs / SECOND
       audio.onended = () => {

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, type IconName, ProgressBar, Text } from '@/components'
 import { useObserved } from '@/ports'
+import { useTheme } from '@/theme'
 import { describeBacklog, describeProgress } from './describeStatus'
 import { useSync } from './SyncProvider'
 
 function Line({ icon, text }: { icon: IconName; text: string }) {
+  const { textScale } = useTheme()
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={14} />
+      <Icon name={icon} size={14 * textScale} />
       <Text variant="meta" color="inkSoft" style={styles.text}>
         {text}
       </Text>
@@ -45,7 +47,6 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
   },
   text: { flexShrink: 1 },

@@ -1,12 +1,14 @@
 // npm run -s sort [-- --smart] < lines.jsonl; docs/sorting.md has the format.
 import { sortRequestSchema } from '@voice-do-diary/core/api'
 import { KIND_CHOICES } from '@voice-do-diary/core/model'
+import { sortTranscript } from '@voice-do-diary/core/sorting'
 import {
+  type Deadline,
+  hasTime,
+  MINUTE,
   momentAt,
-  sortTranscript,
   wallTimeAt,
-} from '@voice-do-diary/core/sorting'
-import { type Deadline, hasTime, MINUTE } from '@voice-do-diary/core/time'
+} from '@voice-do-diary/core/time'
 import { createInterface } from 'node:readline'
 import { parseArgs } from 'node:util'
 import { z } from 'zod'

@@ -1,8 +1,5 @@
-import {
-  momentAt,
-  sortTranscript,
-  wallTimeAt,
-} from '@voice-do-diary/core/sorting'
+import { sortTranscript } from '@voice-do-diary/core/sorting'
+import { momentAt, wallTimeAt } from '@voice-do-diary/core/time'
 
 /** A Wednesday morning. */
 export const SCENE = {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LIMITS, rowSchemas } from '../model'
-import { isTimeZone } from '../sorting/deadline/wallClock'
+import { isTimeZone } from '../time'
 
 const { kind, body, deadline } = rowSchemas.entries.shape
 

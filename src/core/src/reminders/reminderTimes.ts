@@ -1,12 +1,13 @@
 import type { Entry, ReminderOffset } from '../model'
-import { momentAt, wallTimeAt } from '../sorting'
 import {
   type Day,
   type Deadline,
   deadlineAt,
   hasTime,
   MINUTE,
+  momentAt,
   shiftDay,
+  wallTimeAt,
 } from '../time'
 
 /** iOS holds 64 notifications for an app, and the focus timer needs some. */

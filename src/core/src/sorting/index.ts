@@ -1,4 +1,3 @@
-export * from './deadline/wallClock'
 export * from './kind/findCue'
 export * from './language/wordClass'
 export * from './sortTranscript'

@@ -1,10 +1,9 @@
-import type { Deadline } from '../../time'
+import { type Deadline, wallTimeAt } from '../../time'
 import type { Word } from '../language/words'
 import type { SortInput, Span } from '../types'
 import { findMentions, type Mention, ROLES } from './findMentions'
 import type { When } from './reading'
 import { resolve } from './resolve'
-import { wallTimeAt } from './wallClock'
 
 export interface SpokenDeadline {
   deadline: Deadline

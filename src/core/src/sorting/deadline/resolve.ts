@@ -1,8 +1,14 @@
-import { type Deadline, deadlineAt, MINUTE, shiftDay } from '../../time'
+import {
+  type Deadline,
+  deadlineAt,
+  MINUTE,
+  momentAt,
+  shiftDay,
+  type WallTime,
+} from '../../time'
 import { phrases } from '../language/phrases'
 import type { Word } from '../language/words'
 import type { Clock, Half, When } from './reading'
-import { momentAt, type WallTime } from './wallClock'
 
 export interface Present extends WallTime {
   now: number

@@ -6,8 +6,12 @@ import {
   type RemindedTask,
   type Reminder,
 } from '@voice-do-diary/core/reminders'
-import { wallTimeAt } from '@voice-do-diary/core/sorting'
-import { dayStart, hasTime, MINUTE } from '@voice-do-diary/core/time'
+import {
+  dayStart,
+  hasTime,
+  MINUTE,
+  wallTimeAt,
+} from '@voice-do-diary/core/time'
 import type { TFunction } from 'i18next'
 import type { Session } from '@/features/auth'
 import type { Format } from '@/i18n'

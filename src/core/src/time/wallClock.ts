@@ -1,4 +1,5 @@
-import { DAY, type Day, MINUTE } from '../../time'
+import type { Day } from './day'
+import { DAY, MINUTE } from './units'
 
 export interface WallTime {
   day: Day

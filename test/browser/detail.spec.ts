@@ -92,6 +92,9 @@ test("a task's edits save themselves, and outlast a change of type and a restart
   await expect(urgent).not.toBeChecked()
   await expect(page.getByRole('switch', { name: 'Important' })).toBeChecked()
   await expect(itemsOf(phone)).toHaveCount(2)
+  await phone.button('Focus').click()
+  await expect(phone.heading('Focus')).toBeVisible()
+  await expect(phone.text('Send the final budget')).toBeVisible()
 })
 
 test('a blank title, too much text and a failed save lose nothing', async ({
@@ -139,6 +142,7 @@ test('a checklist is added to, ticked, ordered and pruned by keyboard alone', as
   await expect(phone.button('Move Sign it')).toBeFocused()
   await press('ArrowUp', 'ArrowUp', 'ArrowUp', 'ArrowUp', 'ArrowDown')
   await expect(page.getByRole('log')).toHaveText('Moved to 2 of 4')
+  await untilStored(page, "checklistItems WHERE text = 'Sign it'")
   await press('Enter')
   await phone.button('Delete item').press('Enter')
   await expect(itemsOf(phone)).toHaveCount(3)
@@ -188,6 +192,9 @@ for (const [name, pointerOn] of Object.entries(POINTERS)) {
     await expect(phone.field('Item 22')).toBeInViewport({ ratio: 1 })
     await pointer.up()
     await expect(phone.field('Item 23')).toHaveValue('Step 1')
+    await pointer.down(await centreOf(phone.button('Move Step 20')))
+    await pointer.up()
+    await expect(phone.heading('Item 19')).toBeVisible()
   })
 }
 
@@ -266,7 +273,7 @@ test('two devices: typing survives a pull, the other text is a marked copy, and 
     if ((await phone.field('Details').inputValue()) === 'Under the mat') break
     await phone.button('Back').click()
   }
-  await phone.button('Open the other version').click()
+  await phone.button('Open the other').click()
   await syncUntil((soon) =>
     expect(phone.field('Details')).toHaveValue('With the neighbours', soon)
   )

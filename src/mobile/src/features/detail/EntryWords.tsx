@@ -10,6 +10,7 @@ import {
   useEntryActions,
 } from '@/features/entries'
 import { NotSyncedMark } from '@/features/sync'
+import { useTheme } from '@/theme'
 import { isBlank } from './editor/edits'
 import type { EntryEditor } from './editor/entryEditor'
 import { isJournal } from './kinds'
@@ -23,6 +24,7 @@ interface Props {
 export function EntryWords({ editor, entry }: Props) {
   const { t } = useTranslation()
   const { setDone } = useEntryActions()
+  const { largeText } = useTheme()
   const isTask = entry.kind === 'task'
   const done = isTask && entry.status === 'done'
   return (
@@ -35,7 +37,7 @@ export function EntryWords({ editor, entry }: Props) {
           tone={done ? 'green' : QUADRANT_EMBLEMS[quadrantOf(entry)].tone}
           checked={done}
           onChange={(checked) => void setDone(entry.id, checked)}
-          style={styles.tick}
+          style={[styles.tick, largeText && styles.lowered]}
         />
       )}
       <View style={styles.words}>
@@ -73,6 +75,7 @@ export function EntryWords({ editor, entry }: Props) {
 const styles = StyleSheet.create({
   row: { marginBottom: -12, flexDirection: 'row', alignItems: 'flex-start' },
   tick: { marginLeft: -10, marginRight: 2 },
+  lowered: { marginTop: 5 },
   words: { flex: 1 },
   mark: { top: -4, flexDirection: 'row' },
   done: { textDecorationLine: 'line-through' },

@@ -15,7 +15,7 @@ export async function readCountedProjects(
   const [projects, groups] = await Promise.all([
     readProjects(database),
     database.query<{ projectId: string; count: number }>(
-      `SELECT projectId, count(*) AS count FROM entries
+      `SELECT projectId, count(*) AS count FROM entries INDEXED BY tasksOfQuadrant
        WHERE deleted = 0 AND kind = 'task' AND status = 'open' GROUP BY projectId`
     ),
   ])

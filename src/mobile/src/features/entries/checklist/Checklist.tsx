@@ -1,4 +1,5 @@
 import { LIMITS } from '@voice-do-diary/core/model'
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -14,19 +15,22 @@ interface Props extends ItemList {
   edgeScroll?: EdgeScroll
 }
 
+const FIRST_ROWS = 14
 const SHOW_COUNT_FROM = LIMITS.items - 10
 
 export function Checklist({ sortable, edgeScroll, ...list }: Props) {
   const { t } = useTranslation()
   const still = useReducedMotion()
   const { items } = list
+  // A long list opens with a screenful, and the rest follows.
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS)
   const { actions, editedId, menuId } = useItemActions(list)
   const { drag, lifted, shiftOf } = useItemDrag(items, actions.move, edgeScroll)
 
   return (
     <Card divided>
       <View>
-        {items.map(({ id, text, done }, index) => (
+        {items.slice(0, drawn).map(({ id, text, done }, index) => (
           <ItemRow
             key={id}
             id={id}

@@ -13,7 +13,15 @@ import {
   LengthNote,
   Text,
 } from '@/components'
-import { MOTION_MS, radius, shadow, themedStyles, TOUCH } from '@/theme'
+import {
+  MOTION_MS,
+  radius,
+  shadow,
+  themedStyles,
+  TOUCH,
+  typeStyle,
+  useTheme,
+} from '@/theme'
 import { ItemGrip } from './ItemGrip'
 import type { Item } from './items'
 import type { ItemActions } from './useItemActions'
@@ -45,6 +53,7 @@ export const ItemRow = memo(function ItemRow({
 }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const padding = useTextPadding()
   const place = t('entries.item', { number: index + 1 })
   const name = singleLine(text) || place
   return (
@@ -78,7 +87,7 @@ export const ItemRow = memo(function ItemRow({
             onSubmitEditing={() =>
               text.trim() ? actions.addAt(index + 1) : actions.remove(id)
             }
-            style={[styles.text, done && styles.done]}
+            style={[padding, done && styles.done]}
           />
           <LengthNote text={singleLine(text)} limit={LIMITS.itemText} />
         </View>
@@ -115,6 +124,7 @@ export function LiftedRow({
   drag: ItemDrag
 }) {
   const styles = useStyles()
+  const padding = useTextPadding()
   const following = useAnimatedStyle(() => ({
     transform: [{ translateY: pointer.get().travel + scrolled.get() }],
   }))
@@ -126,14 +136,18 @@ export function LiftedRow({
       <View style={styles.slot}>
         <CheckMark checked={done} />
       </View>
-      <Text style={[styles.words, styles.text, done && styles.done]}>
-        {text}
-      </Text>
+      <Text style={[styles.words, padding, done && styles.done]}>{text}</Text>
       <View style={styles.slot}>
         <Icon name="grip-vertical" size={18} color="brand" />
       </View>
     </Animated.View>
   )
+}
+
+/** Keeps the first line level with its checkbox at any text size. */
+function useTextPadding() {
+  const { lineHeight } = typeStyle('body', useTheme().textScale)
+  return { paddingVertical: Math.max(2, (TOUCH - lineHeight) / 2) }
 }
 
 const SLIDE = {
@@ -165,6 +179,5 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
   },
   words: { flex: 1 },
-  text: { paddingVertical: 11 },
   done: { textDecorationLine: 'line-through' },
 }))

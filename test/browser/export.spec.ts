@@ -5,7 +5,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import {
   openSetting,
   signOut,
-  stallReading,
+  stallDisk,
   storedSignIn,
 } from '../support/account'
 import { expect, test } from '../support/fixtures'
@@ -95,7 +95,7 @@ test('a full phone refuses the export, and a cancelled one shares and leaves not
   await expect(phone.text(/isn't room.*Free up \d+\sMB/)).toBeVisible()
 
   await phone.set({ diskFull: false })
-  const resume = await stallReading(phone)
+  const resume = await stallDisk(phone)
   await phone.button('Try again').click()
   await expect(phone.text(/^Exporting… [1-9]\d?%/)).toBeVisible()
   await expect.poll(() => exportsOnDevice(page)).toHaveLength(1)

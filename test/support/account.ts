@@ -99,17 +99,13 @@ export const tracesOnDevice = ({ page }, words) =>
 export const pendingNotifications = ({ page }) =>
   page.evaluate(() => window.preview.services.notifier.pending())
 
-/** Makes the disk stall after a few files, until what this returns is called. */
-export async function stallReading({ page }) {
+/** Makes the disk stall after its next write, until what this returns is called. */
+export async function stallDisk({ page }) {
   await page.evaluate(() => {
     const { files } = window.preview.services
-    const { read } = files
-    const resumed = new Promise((resolve) => (window.resumeReading = resolve))
-    let reads = 0
-    files.read = async (path) => {
-      if (++reads > 8) await resumed
-      return read(path)
-    }
+    const { append } = files
+    const resumed = new Promise((resolve) => (window.resumeDisk = resolve))
+    files.append = (path, bytes) => append(path, bytes).then(() => resumed)
   })
-  return () => page.evaluate(() => window.resumeReading())
+  return () => page.evaluate(() => window.resumeDisk())
 }

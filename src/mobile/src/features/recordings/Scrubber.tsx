@@ -47,7 +47,8 @@ export function Scrubber({ levels, progress, spokenPosition, onSeek }: Props) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // VoiceOver cannot adjust role="slider", which this still is in a browser.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t('recordings.position')}
         aria-valuemin={0}

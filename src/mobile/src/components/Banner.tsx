@@ -5,6 +5,7 @@ import { IconButton } from './IconButton'
 import { Text } from './Text'
 import type { Action } from './toastStore'
 import { Touchable } from './Touchable'
+import { useSpokenAlert } from './useSpokenAlert'
 
 interface Props {
   icon: IconName
@@ -22,6 +23,7 @@ export function Banner({
   dismiss,
 }: Props) {
   const { colors } = useTheme()
+  useSpokenAlert(message)
   return (
     <View
       role="alert"

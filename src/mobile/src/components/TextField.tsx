@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { radius, themedStyles } from '@/theme'
 import { Input, type InputProps } from './Input'
 import { Text } from './Text'
+import { useSpokenAlert } from './useSpokenAlert'
 
 interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   error?: string | null
@@ -34,6 +35,7 @@ export function TextField({ error, style, ...props }: Props) {
 }
 
 export function FieldError({ message }: { message?: string | null }) {
+  useSpokenAlert(message)
   if (!message) return null
   return (
     <Text

@@ -47,6 +47,10 @@ export function androidProblems(files = onDisk): string[] {
   return [
     ...missing('android', pathsIn('android/settings.gradle')),
     ...missing('android/app', pathsIn('android/app/build.gradle')),
+    ...missing(
+      `${main}/jni`,
+      captures(files.read(`${main}/jni/CMakeLists.txt`), /(\S+\.cpp)/g)
+    ),
     ...missing('assets/fonts', FONT_FILES),
     ...missing(`${main}/res`, [
       `drawable/${NOTIFICATION_ICON}.xml`,
@@ -95,6 +99,7 @@ export function iosProblems(files = onDisk): string[] {
     ]),
     ...lacking(project, [
       'SceneDelegate.swift in Sources */,',
+      'TimeZoneCache.cpp in Sources */,',
       ...[...FONT_FILES, 'PrivacyInfo.xcprivacy'].map(
         (file) => `${file} in Resources */,`
       ),

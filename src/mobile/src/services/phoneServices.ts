@@ -16,6 +16,7 @@ import ShareSheet from 'react-native-share'
 import SQLite from 'react-native-sqlite-storage'
 import strings from '@/i18n/locales/en/phone.json'
 import type { Services } from '@/ports'
+import TimeZoneCache from '../../specs/NativeTimeZoneCache'
 import { createAacRecorder } from './audio/aacRecorder'
 import { createListening } from './audio/listening'
 import { createPlayer } from './audio/player'
@@ -44,10 +45,10 @@ interface BuildSettings {
 export function createPhoneServices(settings: BuildSettings): Services {
   const os = Platform.OS
   const log = createLog(console)
-  const locale = createLocale(Localize)
   const files = createFiles(RNFS)
   const flags = createFlags(createAsyncStorage('flags'))
   const { foreground, whilePrompting } = createForeground(AppState)
+  const locale = createLocale(Localize, TimeZoneCache, foreground)
   const { permissions, notificationAccess } = createPermissions(
     SystemPermissions,
     { os, flags, whilePrompting }

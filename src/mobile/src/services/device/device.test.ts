@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest'
+import { createStore } from 'zustand'
 import { createFiles } from '../storage/files'
 import { createHaptics, createKeepAwake } from './feedback'
 import { createForeground } from './foreground'
@@ -47,7 +48,7 @@ it('plays cues as impacts and notifications', () => {
   ])
 })
 
-it('follows the text size and the time zone as they change', () => {
+it('follows the text size as it changes', () => {
   const dimensions = {
     get: () => ({ fontScale: 1 }),
     addEventListener: vi.fn(),
@@ -55,15 +56,31 @@ it('follows the text size and the time zone as they change', () => {
   const scale = createTextScale(dimensions)
   dimensions.addEventListener.mock.lastCall[1]({ window: { fontScale: 1.5 } })
   expect(scale.getState()).toBe(1.5)
+})
 
-  let zone = 'Europe/Dublin'
-  const locale = createLocale({
-    getLocales: () => [{ languageTag: 'en-IE' }, { languageTag: 'fr-FR' }],
-    uses24HourClock: () => true,
-    getTimeZone: () => zone,
-  })
-  zone = 'Asia/Tokyo'
-  expect([locale.tag, locale.timeZone()]).toEqual(['en-IE', 'Asia/Tokyo'])
+it('moves dates to a new time zone when it is read, and before the app hears of a return', () => {
+  let phoneZone = 'Europe/Dublin'
+  let dateZone = phoneZone
+  const foreground = createStore(() => false)
+  const locale = createLocale(
+    {
+      getLocales: () => [{ languageTag: 'en-IE' }, { languageTag: 'fr-FR' }],
+      uses24HourClock: () => true,
+      getTimeZone: () => phoneZone,
+    },
+    { reset: () => (dateZone = phoneZone) },
+    foreground
+  )
+  expect(locale.tag).toBe('en-IE')
+
+  phoneZone = 'Asia/Tokyo'
+  expect([locale.timeZone(), dateZone]).toEqual(['Asia/Tokyo', 'Asia/Tokyo'])
+
+  const seen = []
+  foreground.subscribe(() => seen.push(dateZone))
+  phoneZone = 'America/Lima'
+  foreground.setState(true)
+  expect(seen).toEqual(['America/Lima'])
 })
 
 it('shares a file, and takes a closed sheet calmly', async () => {

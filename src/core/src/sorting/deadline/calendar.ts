@@ -29,12 +29,23 @@ export function nextWeekday(name: string, earliest: Day): Day {
   return day < earliest ? shiftDay(day, WEEK.length) : day
 }
 
+/** The third Tuesday of the month that `day` is in, or for -1 the last. */
+export function nthWeekday(name: string, nth: number, day: Day): Day {
+  return nth < 0
+    ? nextWeekday(name, shiftDay(monthEnd(day), -6))
+    : shiftDay(nextWeekday(name, monthStart(day)), (nth - 1) * WEEK.length)
+}
+
 export function mondayOf(day: Day): Day {
   return dayOf(startOfISOWeek(dayStart(day)))
 }
 
 export function shiftMonth(day: Day, months: number): Day {
   return dayOf(addMonths(dayStart(day), months))
+}
+
+export function monthStart(day: Day): Day {
+  return `${day.slice(0, 8)}01`
 }
 
 export function monthEnd(day: Day): Day {

@@ -1,5 +1,5 @@
 import { type Deadline, wallTimeAt } from '../../time'
-import type { Word } from '../language/words'
+import { keyAt, type Word } from '../language/words'
 import type { SortInput, Span } from '../types'
 import { findMentions, type Mention, ROLES } from './findMentions'
 import type { When } from './reading'
@@ -74,11 +74,12 @@ export function findDeadline(
   const rivals = new Set(
     mentions.filter((mention) => !taken.has(mention)).map(({ role }) => role)
   )
-  const said = chosen.flatMap(({ from, to, role }) =>
-    role === 'topic' || (from > 0 && rivals.has(role))
+  const said = chosen.flatMap(({ from, to, role }) => {
+    const leads = from === 0 || keyAt(words, from - 2) === 'remind'
+    return role === 'topic' || (!leads && rivals.has(role))
       ? []
       : words.slice(from, to)
-  )
+  })
   const saysMore = when.loose || when.repeats || (when.partOfDay && !when.clock)
   return {
     deadline: resolve(when, words, present),

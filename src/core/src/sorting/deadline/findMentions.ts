@@ -4,11 +4,13 @@ import { keyAt, type Word } from '../language/words'
 import {
   CORRECTIONS,
   NOT_DATES,
+  SWITCHING,
   TIME_AFTERWORDS,
   TIME_PREPOSITIONS,
 } from '../lexicon/time'
 import type { Context, Reader, Reading, When } from './reading'
 import { readClock } from './readClock'
+import { readCountedWeekday } from './readCountedWeekday'
 import { readDate } from './readDate'
 import { readNearDay, readWeekday } from './readDay'
 import { readDelay } from './readDelay'
@@ -34,6 +36,7 @@ type Scene = Pick<Context, 'words' | 'today' | 'timeZone'>
 const READERS: Reader[] = [
   readDelay,
   readNearDay,
+  readCountedWeekday,
   readWeekday,
   readDate,
   readPeriod,
@@ -47,6 +50,7 @@ const READERS: Reader[] = [
 const DISMISSALS = /^(last|since|not|was|were|past|except|than|a)$/
 const TOPIC_LEADS = /^(the|my|our|your|his|her|their|about|of|to|with|from)$/
 const MOST_PARTS = 5
+const LONGEST_OBJECT = 6
 
 function readPart(
   scene: Scene,
@@ -55,7 +59,9 @@ function readPart(
 ): Reading | null {
   const { words, today, timeZone } = scene
   const preposition = TIME_PREPOSITIONS.lengthAt(words, from)
-  const at = from + preposition
+  // "Beginning Monday" leads up to a date, but "beginning of May" is one.
+  const at =
+    keyAt(words, from + preposition) === 'of' ? from : from + preposition
   const lead = keyAt(
     words,
     /^(at|by|for)$/.test(keyAt(words, from)) ? from : at - 1
@@ -64,7 +70,11 @@ function readPart(
   for (const read of READERS) {
     const reading = read(context, at)
     if (reading)
-      return { ...reading, to: TIME_AFTERWORDS.skip(words, reading.to) }
+      return {
+        ...(reading.day && { weekdayOnly: false }),
+        ...reading,
+        to: TIME_AFTERWORDS.skip(words, reading.to),
+      }
   }
   return null
 }
@@ -99,7 +109,11 @@ function readRun(
       run.day
     )
       break
-    run = { ...run, ...part }
+    // In "the 21st, Thursday", the weekday only confirms the date.
+    const confirms: boolean = Boolean(
+      part.weekdayOnly && run.day && !run.weekdayOnly && !run.loose
+    )
+    run = confirms ? { ...run, to: part.to } : { ...run, ...part }
   }
   // "Tomorrow at", with the time still to be said.
   const isUnfinished =
@@ -123,6 +137,7 @@ function roleOf(
     !/^(days|nights)$/.test(keyAt(words, to - 1)) &&
     (!endsPhrase(words, to) || /['’]/.test(words[to - 1]?.text ?? ''))
   if (isPossessive || (from === 0 && keyAt(words, to) === 'is')) return 'topic'
+  if (before === 'about' && keyAt(words, from - 2) === 'me') return 'topic'
   if (
     TOPIC_LEADS.test(before) &&
     !/^(her|to)$/.test(before) &&
@@ -155,7 +170,10 @@ export function findMentions(
     // The "on" of "put the heating on tonight" belongs to the verb.
     const isParticle =
       keyAt(words, at) === 'on' &&
-      /^(today|tonight|tomorrow|in|this|every)$/.test(keyAt(words, at + 1))
+      /^(today|tonight|tomorrow|in|this|every)$/.test(keyAt(words, at + 1)) &&
+      words
+        .slice(Math.max(0, at - LONGEST_OBJECT), at)
+        .some(({ key }) => SWITCHING.has(key))
     const run = isParticle
       ? null
       : readRun(scene, at, corrects && previous?.to === from)

@@ -9,6 +9,7 @@ import type { Reader } from './reading'
 const TOMORROW = 'tomorrow|tomorrows|tomorow|tommorow|tommorrow|tmrw|tmr'
 const NEAR_DAYS = [
   { days: 2, said: phrases(`the? day after ${TOMORROW}`) },
+  { days: 8, said: phrases('tomorrow week') },
   { days: 1, said: phrases(TOMORROW) },
   { days: 0, said: phrases('today|todays') },
 ]
@@ -66,6 +67,7 @@ export const readWeekday: Reader = ({ words, today, lead }, at) => {
     .sort()
   return {
     day,
+    weekdayOnly: around.length === 1 || repeats,
     to,
     ...(repeats && { repeats }),
     ...(to > end && { loose: true }),

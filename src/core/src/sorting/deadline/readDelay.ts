@@ -8,6 +8,7 @@ import { shiftMonth } from './calendar'
 import type { Reader, When } from './reading'
 import { readDate } from './readDate'
 import { readNearDay, readWeekday } from './readDay'
+import { readHoliday } from './readPeriod'
 
 type Unit = 'minutes' | 'days' | 'workdays' | 'months'
 
@@ -39,15 +40,17 @@ const UNITS = [
   { unit: 'months', size: 1, said: phrases('month|months') },
   { unit: 'months', size: 12, said: phrases('year|years') },
 ] as const
+const ONE_AWAY = phrases('the day|week before|after')
 const AND_A_HALF = phrases('and a half')
 const WITHIN = phrases(
   'in|within about|around|like|exactly|roughly?, in|within the next'
 )
-const FROM_NOW = phrases('from now')
+const FROM_NOW = phrases('from now, hence')
 const LARGEST_AMOUNT = 500
 const DAYS_A_MONTH = 30
 
 function readAmount(words: Word[], at: number) {
+  if (ONE_AWAY.startAt(words, at)) return { value: 1, to: at + 1 }
   const amount = AMOUNTS.find(({ said }) => said.startAt(words, at))
   if (amount)
     return { value: amount.value, to: at + amount.said.lengthAt(words, at) }
@@ -127,13 +130,16 @@ export const readDelay: Reader = (context, at) => {
     const base =
       readNearDay(linked, baseAt) ??
       readWeekday(linked, baseAt) ??
-      readDate(linked, baseAt)
+      readDate(linked, baseAt) ??
+      readHoliday(linked, baseAt)
     if (base?.day && !base.repeats)
       return {
         ...after(base.day, link === 'before' ? -amount : amount, unit),
         to: base.to,
       }
   }
+  // "In the week before the exam" counts from a day that we do not know.
+  if (ONE_AWAY.startAt(words, at + within)) return null
 
   const end = link === 'time' ? to + 1 : to + FROM_NOW.lengthAt(words, to)
   const isTimer =

@@ -7,7 +7,9 @@ import { MONTHS } from '../lexicon/time'
 import {
   mondayOf,
   monthEnd,
+  monthStart,
   nextDayCalled,
+  nextWeekday,
   shiftMonth,
   withDate,
 } from './calendar'
@@ -50,6 +52,7 @@ const PERIODS: { said: Phrases; due(today: Day): Day; loose?: true }[] = [
   { said: phrases('next month'), due: nextMonthStart, loose: true },
 ]
 
+/** With a weekday, the holiday is the first such day from that date on. */
 const HOLIDAYS = [
   { said: phrases('christmas eve'), date: 'december 24' },
   { said: phrases('christmas|xmas day?'), date: 'december 25' },
@@ -58,6 +61,13 @@ const HOLIDAYS = [
   { said: phrases('new years day?'), date: 'january 1' },
   { said: phrases('valentines day?'), date: 'february 14' },
   { said: phrases('halloween'), date: 'october 31' },
+  {
+    said: phrases('thanksgiving day?'),
+    date: 'november 22',
+    weekday: 'thursday',
+  },
+  { said: phrases('memorial day'), date: 'may 25', weekday: 'monday' },
+  { said: phrases('labor day'), date: 'september 1', weekday: 'monday' },
 ]
 
 const PART_OF_MONTH = phrases(
@@ -83,7 +93,7 @@ export const readMonth: Reader = ({ words, today, lead }, at) => {
   const to = monthAt + 1
   if (!month || !endsPhrase(words, to)) return null
   if (monthAt === at && !/^(by|before|until)$/.test(lead)) return null
-  const first = nextDayCalled(`${month} 1`, `${today.slice(0, 8)}01`)
+  const first = nextDayCalled(`${month} 1`, monthStart(today))
   if (!first) return null
   const part = words
     .slice(at, monthAt)
@@ -100,7 +110,9 @@ export const readHoliday: Reader = ({ words, today, lead }, at) => {
   const holiday = HOLIDAYS.find(({ said }) => said.startAt(words, at))
   if (!holiday) return null
   const to = at + holiday.said.lengthAt(words, at)
-  return endsPhrase(words, to)
-    ? { day: nextDayCalled(holiday.date, today), to }
-    : null
+  if (!endsPhrase(words, to)) return null
+  const { date, weekday } = holiday
+  if (!weekday) return { day: nextDayCalled(date, today), to }
+  const from = nextDayCalled(date, shiftDay(nextWeekday(weekday, today), -6))
+  return { day: from && nextWeekday(weekday, from), to }
 }

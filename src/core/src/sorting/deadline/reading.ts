@@ -14,6 +14,8 @@ export interface Clock {
 /** What some words say about when. Each field is there only if they say it. */
 export interface When {
   day?: Day
+  /** Only a weekday's name gave the day, so other words may settle the week. */
+  weekdayOnly?: boolean
   clock?: Clock
   partOfDay?: 'morning' | 'afternoon' | 'night'
   minutesFromNow?: number

@@ -19,8 +19,9 @@ const NOON = 12 * 60
 const EVENING = 17 * 60
 const MORNING_THINGS = phrases('wake, get up, alarm, breakfast, sunrise')
 const EVENING_THINGS = phrases(`
-  dinner|supper|drinks|party|movie|film|cinema|concert|gig|pub|theatre|theater|bed|bedtime|restaurant
+  dinner|supper|drinks|party|movie|film|cinema|concert|gig|pub|theatre|theater|restaurant
   a table, book club`)
+const NIGHT_THINGS = phrases('to|in|for bed, bedtime, to sleep')
 
 const minutesOf = ({ hour, minute }: Clock, half: Half) =>
   (hour % 12) * 60 + minute + (half === 'pm' ? NOON : 0)
@@ -36,6 +37,7 @@ function everydayHalf(
   if (clock.hour >= 4 && MORNING_THINGS.occurIn(words)) return 'am'
   if (clock.hour <= 6 || (clock.hour <= 9 && EVENING_THINGS.occurIn(words)))
     return 'pm'
+  if (NIGHT_THINGS.occurIn(words)) return 'pm'
   const morningHasGone = minutesOf(clock, 'am') <= present.minutes
   if (day || repeats) return day === present.day && morningHasGone ? 'pm' : 'am'
   const eveningIsNear = clock.hour <= 9 || present.minutes >= EVENING
@@ -78,6 +80,12 @@ export function resolve(when: When, words: Word[], present: Present): Deadline {
         : present.day)
     )
   const minutes = minutesFor(clock, when, words, present)
-  const day = when.day ?? (minutes > present.minutes ? present.day : tomorrow)
+  // "By Thursday noon", said on a Thursday morning, is today.
+  const mayBeToday =
+    !when.day || (when.weekdayOnly && when.day === shiftDay(present.day, 7))
+  const day =
+    mayBeToday && minutes > present.minutes
+      ? present.day
+      : (when.day ?? tomorrow)
   return deadlineAt(momentAt({ day, minutes }, present.timeZone))
 }

@@ -18,8 +18,9 @@ const WORD = new RegExp(
   [
     String.raw`(?:https?://|www\.)[\w\-./?=&%#~+:]*[\w/]`,
     String.raw`\d{4}-\d\d-\d\d`,
-    // The digits of "3pm", so that it reads like "3 pm".
-    String.raw`\d{1,2}(?:[:.]?\d\d)?(?=[ap]m?\b)`,
+    // The hour of "3pm" or "7ish", so that it reads like "3 pm".
+    String.raw`\d{1,2}(?:[:.]?\d\d)?(?=(?:[ap]m?|ish)\b)`,
+    String.raw`(?:two|three|four|five|six|seven|eight|nine|ten|eleven|noon)(?=ish\b)`,
     String.raw`(?:\d[:,](?=\d\d)|${LETTER}(?:['’./&](?=${LETTER}))?)+`,
     '&',
   ].join('|'),

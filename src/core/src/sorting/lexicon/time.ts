@@ -28,6 +28,11 @@ export const TIME_AFTERWORDS = phrases(
   'sharp, ish, or so, at the latest, latest, on the dot'
 )
 
+/** Verbs that an "on" may complete: "put the heating on". */
+export const SWITCHING = wordSet(
+  'put turn switch leave keep try pass log sign get move carry work'
+)
+
 export const CORRECTIONS = phrases(`
   no, nope, wait, sorry, oops, oh, actually, or? rather, i mean|meant
   lets? make it|that, scratch that, change that to, or actually|no, hang on`)
@@ -45,6 +50,7 @@ export const STREETS = wordSet(
 /** Names that only contain a day. */
 export const NOT_DATES = phrases(`
   black|good|casual friday, cyber monday, ash wednesday, taco|shrove|ruby|super tuesday
-  palm sunday, sunday times|school|roast|paper|best, saturday night live|fever
+  palm|easter|mothering sunday, easter monday
+  sunday times|school|roast|paper|best, saturday night live|fever
   friday night lights, monday|thursday|sunday night football, wednesday addams
   usa|psychology today, today|tonight show, tomorrow never, edge of tomorrow`)

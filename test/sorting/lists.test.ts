@@ -20,6 +20,10 @@ test.each([
     'passport; phone charger; hat',
   ],
   ['Pick up foil and stamps on the way home', 'foil; stamps'],
+  ['Rice, lemons, tea, grocery list', 'rice; lemons; tea'],
+  ['Buy tea, lemons, skyr', 'tea; lemons; skyr'],
+  ['Buy orzo, tarragon, mirin and lard', 'orzo; tarragon; mirin; lard'],
+  ['To do: ironing, bills, gym', 'ironing; bills; gym'],
   ['Order foil and stamps online', 'foil; stamps'],
   ['Get Ines a scarf and gloves', 'a scarf; gloves'],
   ['Buy half and half, limes and tea', 'half and half; limes; tea'],
@@ -42,6 +46,7 @@ test.each([
 test.each(
   [
     'Buy mac and cheese',
+    'Buy the economics textbook',
     'Buy a chicken salad sandwich',
     'Buy a black and white printer',
     'Buy and mail a card for Mum and Dad',
@@ -66,6 +71,34 @@ test('a list reads the same with or without its commas', () => {
   }
   for (const text of bothWays('buy milk, eggs and bread'))
     expect(say(text)).toMatchObject(sorted)
+})
+
+test('commas make a list of goods that no word list knows', () => {
+  expect(say('Pick up rosin, valve grease and reeds').items).toHaveLength(3)
+  expect(say('Pick up Ella, Max and Jo').items).toEqual([])
+})
+
+test.each([
+  [
+    'Buy coconut milk, fish sauce, lemongrass, spring onions and limes',
+    'Buy coconut milk, fish sauce, lemongrass (+2 more)',
+  ],
+  ['rice lemons tea grocery list', 'Grocery list'],
+  ['Add rice and tea to my list', 'Add rice and tea to my list'],
+  ['buy rice tea oh and eggs', 'Buy rice, tea and eggs'],
+])('the list "%s" is titled "%s", with no details', (text, title) => {
+  expect(say(text)).toMatchObject({ title, body: '' })
+})
+
+test('a sentence that the title broke off before its list is kept whole', () => {
+  const text =
+    'Drive over to the farm shop behind the old railway station and buy eggs and honey'
+  expect(say(text)).toMatchObject({ items: ['Eggs', 'Honey'], body: text })
+})
+
+test('a thing taken back leaves the title, and stays in the details', () => {
+  const body = 'Buy milk, no wait, oat milk and eggs'
+  expect(say(body)).toMatchObject({ title: 'Buy oat milk and eggs', body })
 })
 
 test('a typed list may have a line for each item', () => {

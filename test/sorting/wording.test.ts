@@ -6,6 +6,16 @@ test.each([
   ["Finish the essay, it's due on Friday", 'Finish the essay'],
   ['The viewing is on Tuesday at 11', 'The viewing'],
   ['Put the heating on tonight at 6', 'Put the heating on'],
+  ['biology worksheet due monday', 'Biology worksheet'],
+  ['Rent is due on the first', 'Rent'],
+  ['The library book is due', 'The library book is due'],
+  ['Add oil the gate to my to do list', 'Oil the gate'],
+  ['Put choir practice on my calendar for Friday', 'Choir practice'],
+  ['Put the bins out on Friday and add it to my calendar', 'Put the bins out'],
+  ['Help me remember to oil the gate', 'Oil the gate'],
+  ['remind me to uh to oil the gate', 'Oil the gate'],
+  ['Oil the gate on this Sunday', 'Oil the gate'],
+  ['Remind me tomorrow that fees are due on Monday', 'Fees are due on Monday'],
   ['Finish it by Friday', 'Finish it'],
   ['Call Dana tomorrow at', 'Call Dana'],
   ["Prepare for tomorrow's standup", "Prepare for tomorrow's standup"],
@@ -42,6 +52,10 @@ test("what a task's title leaves out is in its body", () => {
   expect(say('Call Dana tomorrow. She has the spare key.')).toMatchObject({
     title: 'Call Dana',
     body: 'She has the spare key.',
+  })
+  expect(say('call the vet tomorrow the cat is limping')).toMatchObject({
+    title: 'Call the vet',
+    body: 'The cat is limping',
   })
   const long =
     'Email the landlord about the boiler and the damp patch in the back bedroom'

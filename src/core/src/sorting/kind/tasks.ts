@@ -22,6 +22,7 @@ import {
   PLANS,
   PROMISES,
   REMINDER_REQUESTS,
+  SETTINGS,
   TASK_LABELS,
   TASK_LIST_TARGETS,
   THINGS_DUE,
@@ -97,6 +98,19 @@ function startsAfterthought(words: Word[], at: number): boolean {
   )
 }
 
+/** "At the chemist get plasters". */
+function followsSetting(words: Word[]): boolean {
+  const at = SETTINGS.lengthAt(words, 0)
+  const command = words.slice(at)
+  return (
+    at > 0 &&
+    keyAt(words, 1) !== 'example' &&
+    PLAIN_VERBS.has(keyAt(command, 0)) &&
+    startsCommand(command, 0) &&
+    !isStatement(command)
+  )
+}
+
 /** "When I get home water the plants". */
 export function givesCommandLater({ gist, when }: Utterance): boolean {
   if (gist.length > ONE_BREATH) return false
@@ -108,6 +122,7 @@ export function givesCommandLater({ gist, when }: Utterance): boolean {
     (isPromised || gist.some((_, at) => startsAfterthought(gist, at)))
   )
     return true
+  if (followsSetting(gist)) return true
   if (!OCCASIONS.startAt(gist, 0)) return false
   const at = gist.findIndex(
     ({ key }, at) =>

@@ -46,4 +46,8 @@ export const COMPOUNDS = phrases(`
   bar|liquid soap, liquid detergent, food colouring|coloring, gel pens, tape measure, pot noodle|noodles
   post it|its notes?, all purpose, q tips, make up, washing up liquid, pull ups, leave in conditioner
   corn on the cob, roll on, over the counter, two|2|three|3|all in one|1, tuna in oil|brine|water
-  cup|pan cakes, clothes pegs|pins|hangers, board game|games, toy car|cars, paint thinner|samples`)
+  cup|pan cakes, clothes pegs|pins|hangers, board game|games, toy car|cars, paint thinner|samples
+  flip flops, cheese grater, potato|vegetable peeler, tea kettle, udon noodles, chalk paint
+  drywall|wood screws, horseradish|antiseptic cream, pomegranate molasses, beef|turkey jerky
+  ${anyOf(FRUIT)} sorbet, seaweed salad|snacks, plantain chips, glitter glue, bulgur wheat
+  meeting|calendar invite`)

@@ -66,7 +66,24 @@ export const GOODS = wordSet(`
   backpack blanket duvet keys passport pillow sunglasses tent towel umbrella wallet
   belt boots cleats coat gloves goggles hat helmet hoodie jacket jeans jumper leggings pajamas
   pants pyjamas raincoat sandals scarf shirt shoes shorts slippers sneakers socks sweater
-  swimsuit trainers trousers underwear cutlery forks knives mug plates spoons`)
+  swimsuit trainers trousers underwear cutlery forks knives mug plates spoons
+  celeriac chicory collards daikon endive galangal jicama kohlrabi lemongrass radicchio
+  rutabaga tomatillo currants guava honeydew kumquat lychee persimmon plantain quince tamarind
+  allspice anise cayenne fenugreek horseradish marjoram peppercorn sumac tarragon wasabi zaatar
+  aioli gochujang harissa hoisin mirin molasses tabasco tamari tapenade treacle tzatziki
+  bulgur cornmeal farro fettuccine fusilli gelatin gelatine grits millet nori orzo rigatoni
+  seaweed semolina tagliatelle tapioca udon burrata labneh lard manchego quark seitan shortening
+  calamari falafel flatbread focaccia halibut hashbrowns jerky samosa squid sprinkles sorbet stevia
+  antacid antiseptic aftershave blush chapstick concealer cologne eyeliner eyeshadow gauze
+  hairbrush hairspray laxative loofah lozenge pacifier probiotic qtips serum
+  colander corkscrew dustpan grater kettle ladle peeler saucepan sieve skewer skillet spatula
+  thermos toaster tongs toothpick tupperware whisk ziplocs cushion curtains doormat lamp
+  pillowcase plunger rug tablecloth vase confetti streamers glitter chalk cardstock clipboard
+  labels paperclip protractor thumbtack buttons needles thread velcro yarn zipper
+  acetone antifreeze chisel clamp coolant dowel drywall fertiliser fertilizer fuse gasket gravel
+  grout kindling perlite putty rake rivet sealant shears solder spackle spanner trowel turpentine
+  twine varnish weedkiller wheelbarrow binoculars compass hammock headlamp lantern snorkel tarp
+  tripod mouse webcam beanie bikini blazer blouse bra cardigan mittens skirt tights tshirt wellies`)
 
 /** Nouns that finish the goods before them: "coffee filters", "soy sauce". */
 export const GOODS_ENDINGS = wordSet(`
@@ -97,3 +114,8 @@ export const DESCRIPTIONS = wordSet(`
   big small large medium little long short new old fresh frozen dried canned tinned
   smoked sliced ground whole plain organic sweet sour hot cold still sparkling salted
   unsalted spare front rear left right indoor outdoor`)
+
+/** These look like plurals, yet describe the next word: "physics textbook". */
+export const PLURAL_DESCRIPTIONS = wordSet(`
+  sports mens womens ladies boys girls childrens christmas xmas brussels physics maths
+  economics statistics electronics arts drinks valentines mothers fathers`)

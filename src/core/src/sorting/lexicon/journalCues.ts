@@ -37,7 +37,8 @@ export const DREAM_TELLINGS = phrases(`
   i? woke|woken|awoke up? from a|an|the|this|my *? ${DREAM}
   ${DREAM} where, ${DREAM} in which, ${DREAM} i had, ${DREAM} last night, last nights ${DREAM}
   the|this|my last|recent? dream was|started|began|ended|changed|shifted|involved|took
-  the|my dream last night was, i? remember a|the|my|one dream, it was all|just|only? a dream, became|went|got fully? lucid`)
+  the|my dream last night was, i? remember a|the|my|one dream, it was all|just|only? a dream, became|went|got fully? lucid
+  remember|recall from|of|about the|my|that dream`)
 
 /** Dreams and nightmares that nobody had while asleep. */
 export const WAKING_DREAMS = phrases(`
@@ -62,12 +63,14 @@ export const DIARY_OPENINGS = phrases(`
   such? a|an|another? ${VERY} ${DAYLIKE} ${DAY_PART}|sunday|saturday, first|last day at|back
   i|we? spent the|all|most|today, im|ive? been? feeling, i? felt, grateful|thankful for
   im|i am|feel? ${VERY} ${VERY} ${MOODS}, i feel a? ${VERY} good|great|better|awful|low|down|lost|like
+  i? got back|home from, i? didnt|couldnt|barely sleep|slept
   i ${VERY} miss, proud of myself, cant sleep, i? cant stop thinking|crying|smiling
   three|3 good things, highlight|best part? of my|the day, today im|i am|feel|feeling? ${VERY} ${MOODS}`)
 
 export const DAY_TELLINGS = phrases(`
   had such? a|an|the ${VERY} ${DAYLIKE} ${DAY_PART}|time|chat|talk|walk|dinner|lunch|workout|run|conversation|catch
-  had so|a much|lot of? fun, made my day, made me feel? ${VERY} ${MOODS}, i felt|feel ${VERY} ${MOODS}`)
+  had so|a much|lot of? fun, made my day, made me feel? ${VERY} ${MOODS}, i felt|feel ${VERY} ${MOODS}|awful|terrible
+  i cried, i|we had a|an big|huge? argument|fight|row, work|school|class was a? ${VERY} * today`)
 
 export const RECENT_TIMES = phrases(`
   earlier? today, tonight, yesterday, last night|weekend, this morning|afternoon|evening|weekend

@@ -1,4 +1,4 @@
-import { anyOf, phrases } from '../language/phrases'
+import { anyOf, phrases, wordSet } from '../language/phrases'
 
 const LIST_NAMES = anyOf(`
   shopping grocery groceries packing supermarket pharmacy hardware costco errand
@@ -16,9 +16,19 @@ export const FETCHING = phrases(`
 export const LIST_MENTIONS = phrases(
   `${LIST_NAMES}? list|checklist, groceries, shopping, things|stuff to buy|get|pack|bring`
 )
+export const ADDING = wordSet('add put stick write include')
 export const LIST_TARGETS = phrases(
-  'to|on|onto|in my|the|our|a? *? *? list|cart|basket'
+  `to|on|onto|in my|the|our|a? *? *? list|cart|basket, for my|the|our ${LIST_NAMES} list`
 )
+export const NAMED_LISTS = phrases(`${LIST_NAMES} list`)
+/** These say how or when to get a thing, and are no part of its name. */
+export const AFTER_ITEMS = wordSet(
+  'too please not online later soon again sometime next asap quickly'
+)
+/** Each is a whole errand by itself. */
+export const ONE_WORD_ERRANDS = wordSet(`
+  laundry dishes ironing vacuum vacuuming hoover dust dusting mop sweep bins trash recycling
+  groceries gym workout taxes bills emails homework haircut dentist pharmacy bank`)
 const TAKING_BACK = 'no wait|sorry, sorry? i mean'
 export const RETRACTIONS = phrases(TAKING_BACK)
 export const SEPARATORS = phrases(

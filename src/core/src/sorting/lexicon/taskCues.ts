@@ -6,9 +6,10 @@ const MAKE = 'set|create|add|make|schedule|put|send|give|get|need|want'
 
 export const REMINDER_REQUESTS = phrases(`
   remind me|us again? ${LINK}, remind to, alert|notify me ${LINK}, be reminded ${LINK}
-  can? i? ${MAKE} up|me|in? a|an|the? new|daily|weekly|monthly? reminder|reminders ${LINK}
+  can? i? ${MAKE} up|me|in? a|an|the? new|daily|weekly|monthly|recurring|repeating? reminder|reminders ${LINK}
   can? i? ${MAKE} up|me? a|an? reminder|alert|alarm|notification for me ${LINK}
-  set|create up? a|an? alert|alarm|notification to|that|about`)
+  set|create up? a|an? alert|alarm|notification to|that|about
+  help me to? remember to|that|about?, tell|remember me to`)
 
 /** Ways of asking for a task that say nothing about what it is. */
 export const TASK_LABELS = phrases(`
@@ -17,11 +18,12 @@ export const TASK_LABELS = phrases(`
   add to my|the? todo|task list, add to my|the? to do list, things to do
   i? dont|mustnt|cant forget to|about|that?, i? do|must not forget to|about|that?
   i ${REALLY} dont want to forget to|about|that?
-  dont let me forget to|about|that?, remember to, make|be sure to|i|we|you`)
+  dont let me forget|miss to|about|that?, remember to, make|be sure to|i|we|you`)
 
 export const TASK_LIST_TARGETS = phrases(`
   to|on|onto my|the todo|task|tasks list, to|on|onto my|the to do list, to my tasks|todos
-  and? put|add it|that|this in|on|to my|the calendar|list`)
+  and? put|add it|that|this in|on|to my|the calendar|list
+  and? add|put in|on|to my|the? calendar|schedule, in|on|to my calendar, to calendar`)
 
 export const OBLIGATIONS = phrases(`
   i|we? ${REALLY} need|have|got|ought to, i|we|ive? ${REALLY} gotta
@@ -42,7 +44,7 @@ export const TREATS = phrases(
 
 /** These make a task only when a command follows. */
 export const INTENTIONS = phrases(`
-  i? ${REALLY} want|plan|promised to, i? wanna, id like to, i would like to, maybe, quickly, better`)
+  i? ${REALLY} want|plan|promised to, i? wanna, someone|somebody needs|has to, id like to, i would like to, maybe, quickly, better`)
 
 /** These make a task only when a date is named too. */
 export const PLANS = phrases(
@@ -59,6 +61,9 @@ export const OCCASIONS = phrases(`
   after, before, during, when|once|while|if i|im|we|it|its, once the, next time i|im
   on the|my way, at lunch|work|home`)
 
+/** These say where, or what for, before a command. */
+export const SETTINGS = phrases('at|from|for the|my? *')
+
 export const NEEDS = phrases(`
   i|we? ${REALLY} need, were|im|are|am? almost|nearly|all? out of
   we|i|were|im|weve|ive? are|am|have? running|run|ran out|low of|on, we are out of, were? low on`)
@@ -68,9 +73,9 @@ export const THINGS_DUE = phrases(`
   needs a|an? new, deadline is|for
   needs|need fixing|cleaning|washing|replacing|renewing|paying|doing|changing|cutting|mowing|watering|servicing|signing|booking`)
 
-/** Left over when the date is taken from "…, it's due on Friday". */
+/** Left over when the date is taken from "essay due on Friday". */
 export const DUE_ASIDES = phrases(
-  'its|thats|theyre due, it|that|which is due, the? deadline is'
+  'its|thats|theyre? due, it|that|which is due, the? deadline is'
 )
 
 export const DUE_WORDS = wordSet('due deadline overdue')

@@ -6,6 +6,7 @@ import {
 } from '../language/grammar'
 import { phrases } from '../language/phrases'
 import { firstSentence, keyAt, splitBefore, type Word } from '../language/words'
+import { ONE_WORD_ERRANDS } from '../lexicon/listCues'
 import { OBJECT_PRONOUNS, PARTICLES } from '../lexicon/smallWords'
 import { OBLIGATIONS } from '../lexicon/taskCues'
 import { compoundJoints, namesGoods } from './splitGoods'
@@ -28,6 +29,13 @@ function joiningWords(words: Word[]): Set<Word> {
 /** Three or more commands in a row: "call the bank, pay rent and book the vet". */
 export function findErrands(words: Word[]): SpokenList | null {
   const joining = joiningWords(words)
+  const named = words.filter((word) => !joining.has(word))
+  if (
+    named.length >= FEWEST_ERRANDS &&
+    named.every(({ key }) => ONE_WORD_ERRANDS.has(key))
+  )
+    return { items: named.map((word) => [word]) }
+
   const joints = compoundJoints(words)
   const runs = splitBefore(words, (at, run) => {
     const verb = keyAt(words, at)

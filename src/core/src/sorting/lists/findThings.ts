@@ -2,10 +2,12 @@ import { isPast, isSmallWord, startsCommand } from '../language/grammar'
 import { keyAt, type Word } from '../language/words'
 import { DESCRIPTIONS } from '../lexicon/goods'
 import {
+  ADDING,
   BUYING,
   FETCHING,
   LIST_MENTIONS,
   LIST_TARGETS,
+  NAMED_LISTS,
 } from '../lexicon/listCues'
 import { DETERMINERS } from '../lexicon/smallWords'
 import { FINITE_VERBS } from '../lexicon/verbs'
@@ -26,19 +28,52 @@ export function isBareList(words: Word[]): boolean {
   )
 }
 
+/** The things from the first word on, and the "oh" or "no wait" among them. */
+function readList(words: Word[]): { items: Word[][]; framing: Word[] } {
+  const items = readItems(words)
+  const listed = new Set(items.flat())
+  const end = items.at(-1)?.[0]?.start ?? 0
+  const framing = words.filter(
+    (word) =>
+      word.start < end &&
+      !listed.has(word) &&
+      !/^(and|plus|maybe)$/.test(word.key)
+  )
+  return { items, framing }
+}
+
 /** "Put rice and lemons on my shopping list". */
 function itemsBeforeList(words: Word[]): SpokenList | null {
   const target = LIST_TARGETS.findIn(words)[0]
   if (!target) return null
-  const verb = /^(add|put|stick|write|include)$/.test(keyAt(words, 0)) ? 1 : 0
+  const verb = ADDING.has(keyAt(words, 0)) ? 1 : 0
   const nameAt =
     target.from + (DETERMINERS.has(keyAt(words, target.from + 1)) ? 2 : 1)
   const before = words.slice(verb, target.from)
+  const { items, framing } = readList(
+    before.length > 0 ? before : words.slice(target.to)
+  )
+  // "List" alone would be a title that says nothing.
+  if (target.to - nameAt === 1) return { items, framing }
   return {
-    items: readItems(before.length > 0 ? before : words.slice(target.to)),
+    items,
     heading: words.slice(nameAt, target.to),
-    framing: [...words.slice(0, verb), ...words.slice(target.from, nameAt)],
+    framing: [
+      ...framing,
+      ...words.slice(0, verb),
+      ...words.slice(target.from, nameAt),
+    ],
   }
+}
+
+/** "Rice, lemons, tea, shopping list". */
+function itemsBeforeName(words: Word[]): SpokenList | null {
+  const name = NAMED_LISTS.findIn(words).at(-1)
+  if (name?.to !== words.length) return null
+  const list = readList(words.slice(0, name.from))
+  return looksLikeGoods(list.items)
+    ? { ...list, heading: words.slice(name.from) }
+    : null
 }
 
 /** Where the things start, past a purpose or a shop: "for the party: …". */
@@ -74,7 +109,7 @@ function itemsAfterList(words: Word[]): SpokenList | null {
   if (!mention) return null
   const at = firstItemAt(words, mention.to)
   const headingEnd = at === mention.to + 1 ? mention.to : at
-  const items = readItems(words.slice(at))
+  const { items, framing } = readList(words.slice(at))
   // "Make a list of pros and cons" is a task about a list.
   const isAnnounced =
     keyAt(words, mention.from) !== 'list' || words[at - 1]?.pause
@@ -82,15 +117,19 @@ function itemsAfterList(words: Word[]): SpokenList | null {
   return {
     items,
     heading: words.slice(0, headingEnd),
-    framing: words.slice(headingEnd, at),
+    framing: [...framing, ...words.slice(headingEnd, at)],
   }
 }
 
 function looksLikeGoods(items: Word[][]): boolean {
-  return items.some(
-    (item) =>
-      namesGoods(item) ||
-      (items.length > 2 && /^(an?|some)$/.test(keyAt(item, 0)))
+  if (items.some(namesGoods)) return true
+  // A recogniser that gives commas would have given people their capitals.
+  const namesNobody =
+    items[0]?.at(-1)?.pause === 'comma' &&
+    items.flat().every(({ text }) => text === text.toLowerCase())
+  return (
+    items.length > 2 &&
+    (namesNobody || items.some((item) => /^(an?|some)$/.test(keyAt(item, 0))))
   )
 }
 
@@ -101,18 +140,25 @@ function itemsAfterVerb(words: Word[]): SpokenList | null {
     const verb = verbs
       .findIn(words)
       .find(({ to }) => !/^(home|back|there|in|to)$/.test(keyAt(words, to)))
-    const items = verb
-      ? readItems(words.slice(firstItemAt(words, verb.to)))
-      : []
-    if (items.length > 1 && (verbs === BUYING || looksLikeGoods(items)))
-      return { items }
+    if (!verb) continue
+    const list = readList(words.slice(firstItemAt(words, verb.to)))
+    if (
+      list.items.length > 1 &&
+      (verbs === BUYING || looksLikeGoods(list.items))
+    )
+      return list
   }
-  return isBareList(words) ? { items: readItems(words) } : null
+  return isBareList(words) ? readList(words) : null
 }
 
 /** Two or more things to buy, fetch or pack. */
 export function findThings(words: Word[]): SpokenList | null {
-  for (const find of [itemsBeforeList, itemsAfterList, itemsAfterVerb]) {
+  for (const find of [
+    itemsBeforeList,
+    itemsBeforeName,
+    itemsAfterList,
+    itemsAfterVerb,
+  ]) {
     const list = find(words)
     if (list && list.items.length > 1) return list
   }

@@ -1,7 +1,7 @@
 import { isPast, isPlural, isVerb } from '../language/grammar'
 import { keyAt, splitBefore, type Word } from '../language/words'
 import { DESCRIPTIONS } from '../lexicon/goods'
-import { RETRACTIONS, SEPARATORS } from '../lexicon/listCues'
+import { AFTER_ITEMS, RETRACTIONS, SEPARATORS } from '../lexicon/listCues'
 import {
   CLAUSE_OPENERS,
   DETERMINERS,
@@ -34,7 +34,7 @@ function startsTail(key: string): boolean {
     (PREPOSITIONS.has(key) && key !== 'of') ||
     CLAUSE_OPENERS.has(key) ||
     SUBJECTS.has(key) ||
-    /^(too|please|not|online|later|soon|again|sometime|next)$/.test(key)
+    AFTER_ITEMS.has(key)
   )
 }
 

@@ -1,4 +1,4 @@
-import { isPlural, isVerb } from '../language/grammar'
+import { isPast, isPlural, isSmallWord, isVerb } from '../language/grammar'
 import { readNumber } from '../language/numbers'
 import { keyAt, splitBefore, type Word } from '../language/words'
 import { COMPOUNDS } from '../lexicon/compounds'
@@ -6,6 +6,7 @@ import {
   DESCRIPTIONS,
   GOODS,
   GOODS_ENDINGS,
+  PLURAL_DESCRIPTIONS,
   QUANTITY_WORDS,
   UNITS,
 } from '../lexicon/goods'
@@ -67,6 +68,7 @@ function startsItem(words: Word[], at: number, run: Word[]): boolean {
     return false
   const plural =
     isPlural(previous) &&
+    !PLURAL_DESCRIPTIONS.has(previous) &&
     !isIn(PEOPLE, previous) &&
     !/['’]/.test(words[at - 1]?.text ?? '')
   if (!namesGoods(run.slice(-1)) && !plural) return false
@@ -75,9 +77,14 @@ function startsItem(words: Word[], at: number, run: Word[]): boolean {
   if (isIn(GOODS, key) || COMPOUNDS.startAt(words, at)) return true
   if (isIn(GOODS_ENDINGS, key)) return plural && namesGoods(run.slice(-1))
   // An unknown word describes the goods after it, or else ends those before it.
+  if (namesGoods(words.slice(at + 1, at + 1 + DESCRIPTION_REACH))) return true
+  // Once a list is under way, a plural ends its item whatever follows.
+  const isUnderWay = run.length < at
   return (
-    namesGoods(words.slice(at + 1, at + 1 + DESCRIPTION_REACH)) ||
-    (plural && namesGoods(run.slice(-1)) && isPlural(key))
+    plural &&
+    (isUnderWay
+      ? !isSmallWord(key) && !isPast(key)
+      : namesGoods(run.slice(-1)) && isPlural(key))
   )
 }
 

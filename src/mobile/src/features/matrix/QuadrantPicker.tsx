@@ -32,10 +32,15 @@ export function QuadrantPicker({ current, compact, onPick }: Props) {
             key={quadrant}
             aria-label={`${name}, ${note}`}
             onPress={() => onPick(quadrant)}
-            style={[styles.tile, !compact && styles.tall, look]}
+            style={[styles.tile, compact ? styles.flat : styles.tall, look]}
           >
             <Icon name={icon} size={compact ? 20 : 24} color={tone} />
-            <Text variant="subheading" weight="bold" color={tone}>
+            <Text
+              variant="subheading"
+              weight="bold"
+              color={tone}
+              style={styles.name}
+            >
               {name}
             </Text>
             {!compact && (
@@ -56,12 +61,16 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     flexGrow: 1,
     paddingHorizontal: 2,
-    paddingVertical: 8,
     borderWidth: 2,
     borderRadius: radius.card,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
   },
-  tall: { minHeight: 124 },
+  name: { flexShrink: 1 },
+  tall: { paddingVertical: 26, gap: 3 },
+  flat: {
+    minHeight: 56,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 4,
+  },
 })

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { Chip } from '@/components'
 import { ProjectMark, toneOfProject, useProjects } from '@/features/projects'
 import { EDGE, radius, themedStyles } from '@/theme'
@@ -11,6 +12,7 @@ export function ProjectSwitcher() {
   const styles = useStyles()
   const projects = useProjects()
   const scope = useScope()
+  const animated = !useReducedMotion()
   const several = projects.length > 1
   const scroller = useRef<ScrollView>(null)
   const row = useRef<View>(null)
@@ -21,9 +23,12 @@ export function ProjectSwitcher() {
   useEffect(() => {
     if (!row.current || width === 0) return
     chosenChip.current?.measureLayout(row.current, (left, _top, chipWidth) =>
-      scroller.current?.scrollTo({ x: left - (width - chipWidth) / 2 })
+      scroller.current?.scrollTo({
+        x: left - (width - chipWidth) / 2,
+        animated,
+      })
     )
-  }, [scope, width])
+  }, [animated, scope, width])
 
   return (
     <ScrollView

@@ -1,20 +1,34 @@
+import { useIsFocused } from '@react-navigation/native'
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list'
-import { useEffect, useRef } from 'react'
+import { Activity, useDeferredValue, useEffect, useRef } from 'react'
+import { Platform } from 'react-native'
 import type { Scope } from './taskClauses'
+
+type Props<T> = FlashListProps<T> & { scope: Scope }
 
 // Holding the first row still would hide a task that arrives above it.
 const BY_OFFSET = { disabled: true }
+const IN_FEW_PASSES = { initialDrawBatchSize: 16 }
 
 /** A paged list that keeps its place until another project is chosen. */
-export function ScopedList<T>({
-  scope,
-  ...props
-}: FlashListProps<T> & { scope: Scope }) {
+export function ScopedList<T>(props: Props<T>) {
+  // A browser gives a covered screen no size. A list that measured that would lose its place.
+  const covered = !useIsFocused() && Platform.OS === 'web'
+  return (
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <List {...props} />
+    </Activity>
+  )
+}
+
+function List<T>({ scope, ...props }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null)
+  // The first frame draws only the rows in view.
+  const drawDistance = useDeferredValue(150, 0)
   const shown = useRef(scope)
   useEffect(() => {
     if (shown.current !== scope) list.current?.scrollToTop({ animated: false })
@@ -24,7 +38,8 @@ export function ScopedList<T>({
     <FlashList
       ref={list}
       maintainVisibleContentPosition={BY_OFFSET}
-      drawDistance={120}
+      overrideProps={IN_FEW_PASSES}
+      drawDistance={drawDistance}
       onEndReachedThreshold={1}
       {...props}
     />

@@ -8,7 +8,7 @@ import { Icon, type IconName, Text } from '@/components'
 import type { EntrySummary } from '@/features/entries'
 import { ProjectMark } from '@/features/projects'
 import { useFormat } from '@/i18n'
-import type { ColorName, TextVariant } from '@/theme'
+import { type ColorName, type TextVariant, useTheme } from '@/theme'
 
 /** One thing said about a task under its title. */
 interface Fact {
@@ -77,11 +77,13 @@ interface Props {
 
 /** Drawn for the eye only: whatever holds it is labelled with `spokenTask`. */
 export function TaskFacts({ facts, variant = 'meta', children }: Props) {
+  const { largeText } = useTheme()
+  const iconSize = largeText ? 18 : 13
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, largeText && styles.roomy]}>
       {facts.map(({ key, text, icon, project, color = 'inkSoft' }) => (
         <View key={key} aria-hidden style={styles.fact}>
-          {icon && <Icon name={icon} size={13} color={color} />}
+          {icon && <Icon name={icon} size={iconSize} color={color} />}
           {project && <ProjectMark project={project} />}
           {!!text && (
             <Text
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
     pointerEvents: 'box-none',
   },
+  roomy: { columnGap: 12 },
   fact: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -12,6 +12,7 @@ import {
 } from '@/components'
 import type { EntrySummary } from '@/features/entries'
 import { EDGE, themedStyles, useTheme } from '@/theme'
+import { equalProps } from './equalProps'
 import { NewBadge } from './NewBadge'
 import { type Swipe, SwipeRow } from './SwipeRow'
 import { unlessDragged } from './tapGuard'
@@ -70,33 +71,43 @@ export const TaskRow = memo(function TaskRow({
           onToggle={actions.toggleDone}
           style={styles.check}
         />
-        <Touchable
-          aria-label={spokenTask(title, facts, done ? t('common.done') : place)}
-          accessibilityActions={[{ name: 'delete', label: remove.label }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'delete') void remove.run()
-          }}
-          onPress={() => unlessDragged(() => actions.open(task))}
-          style={styles.target}
-        >
-          <View style={styles.words}>
-            <Text
-              weight={done ? 'regular' : 'medium'}
-              color={done ? 'inkSoft' : 'ink'}
-              numberOfLines={largeText ? 3 : 2}
-              style={done && styles.struck}
-            >
-              {title}
-            </Text>
-            <TaskFacts facts={facts}>
-              {onMove && isNewTask(task) && <NewBadge />}
-            </TaskFacts>
-          </View>
-          {task.audioSec !== null && <Icon name="audio-lines" size={16} />}
-        </Touchable>
-        {looksUrgent(task, now) && (
-          <UrgentHint title={title} onPress={() => actions.markUrgent(task)} />
-        )}
+        <View style={[styles.middle, !largeText && styles.abreast]}>
+          <Touchable
+            aria-label={spokenTask(
+              title,
+              facts,
+              done ? t('common.done') : place
+            )}
+            accessibilityActions={[{ name: 'delete', label: remove.label }]}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') void remove.run()
+            }}
+            onPress={() => unlessDragged(() => actions.open(task))}
+            style={[styles.target, !largeText && styles.middle]}
+          >
+            <View style={styles.words}>
+              <Text
+                weight={done ? 'regular' : 'medium'}
+                color={done ? 'inkSoft' : 'ink'}
+                numberOfLines={largeText ? 3 : 2}
+                style={done && styles.struck}
+              >
+                {title}
+              </Text>
+              <TaskFacts facts={facts}>
+                {onMove && isNewTask(task) && <NewBadge />}
+              </TaskFacts>
+            </View>
+            {task.audioSec !== null && <Icon name="audio-lines" size={16} />}
+          </Touchable>
+          {looksUrgent(task, now) && (
+            <UrgentHint
+              title={title}
+              onPress={() => actions.markUrgent(task)}
+              style={largeText && styles.below}
+            />
+          )}
+        </View>
         {onMove && (
           <IconButton
             icon="arrow-right-left"
@@ -109,7 +120,7 @@ export const TaskRow = memo(function TaskRow({
       </View>
     </SwipeRow>
   )
-})
+}, equalProps)
 
 const useStyles = themedStyles((colors) => ({
   row: {
@@ -121,8 +132,10 @@ const useStyles = themedStyles((colors) => ({
     gap: 8,
   },
   check: { marginLeft: -10, marginRight: -6 },
+  middle: { flex: 1 },
+  abreast: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  below: { alignSelf: 'flex-start', marginTop: -9, marginBottom: 4 },
   target: {
-    flex: 1,
     minHeight: 60,
     paddingVertical: 9,
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+export * from './equalProps'
 export * from './NewBadge'
 export * from './ProjectSwitcher'
 export * from './ScopedList'

@@ -1,4 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { inTaskOrder, type Quadrant } from '@voice-do-diary/core/matrix'
+import { useCallback } from 'react'
 import { useLiveQuery } from '@/db'
 import { usePagedQuery } from '@/db/paging'
 import { readSummaries, SUMMARY_TABLES } from '@/features/entries'
@@ -23,6 +25,16 @@ export function useOpenTasks(scope: Scope, now: number, quadrant?: Quadrant) {
       return inTaskOrder(tasks).slice(0, limit)
     },
   })
+}
+
+/** Gives a wait that ends once the lists of open tasks show every commit so far. */
+export function useListsCaughtUp() {
+  const client = useQueryClient()
+  return useCallback(async () => {
+    // One read cannot be awaited: a further commit cuts it short and starts another.
+    do await new Promise<void>((resume) => setTimeout(resume, 100))
+    while (client.isFetching({ queryKey: ['openTasks'] }) > 0)
+  }, [client])
 }
 
 export function useCompletedTasks(scope: Scope, wanted: boolean) {

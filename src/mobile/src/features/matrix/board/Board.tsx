@@ -14,17 +14,19 @@ import { useDragMotion } from '../drag/useDragMotion'
 import { MoveSheet } from '../MoveSheet'
 import { Panel } from './Panel'
 import { SortBar } from './SortBar'
+import { useBoardTasks } from './useBoardTasks'
 
 export function Board({ scope }: { scope: Scope }) {
   const { largeText } = useTheme()
   const { haptics } = useServices()
   const now = useNow()
   const actions = useTaskActions()
+  const { lists, ready, drop } = useBoardTasks(scope, now, actions.move)
   const counts = useTaskCounts(scope)
   const motion = useDragMotion(() => haptics.play('light'))
   const drag = useMemo(
-    () => createDrag(motion, haptics, actions.move),
-    [actions, haptics, motion]
+    () => createDrag(motion, haptics, drop),
+    [drop, haptics, motion]
   )
   const [moving, setMoving] = useState<EntrySummary | null>(null)
 
@@ -34,6 +36,9 @@ export function Board({ scope }: { scope: Scope }) {
       scope={scope}
       quadrant={quadrant}
       count={counts?.[quadrant]}
+      // Arriving together, the four lists share their layout passes.
+      tasks={ready ? lists[quadrant].tasks : undefined}
+      loadMore={lists[quadrant].loadMore}
       now={now}
       actions={actions}
       onMove={setMoving}

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, QUADRANT_EMBLEMS, Text, Touchable } from '@/components'
 import { radius, tintOf, TOUCH, useTheme } from '@/theme'
-import type { Place } from '../AddToQuadrant'
-import type { CardProps } from '../cards/TaskCard'
 import { useDrag } from '../drag/createDrag'
 import { DropLight } from '../drag/DropLight'
-import { PanelCards, STACKED_CARDS } from './PanelCards'
+import { PanelCards, type PanelCardsProps, STACKED_CARDS } from './PanelCards'
 import { PanelHeading } from './PanelHeading'
 
-interface Props extends Place, CardProps {
+interface Props extends PanelCardsProps {
   count: number | undefined
 }
 

@@ -1,7 +1,8 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, QUADRANT_EMBLEMS, Text, Touchable } from '@/components'
-import { radius, TOUCH } from '@/theme'
+import { radius, TOUCH, useTheme } from '@/theme'
 import { AddToQuadrant, type Place } from '../AddToQuadrant'
 
 interface Props extends Place {
@@ -9,14 +10,28 @@ interface Props extends Place {
   onPress: () => void
 }
 
+// Rough widths in points. Where they do not all fit, the icon gives way.
+const NAME_WIDTH = 72
+const DIGIT_WIDTH = 8
+const ICON_AND_PLUS = 76
+
 export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
   const { t } = useTranslation()
+  const { textScale, largeText } = useTheme()
+  const [width, setWidth] = useState(Infinity)
   const { icon, tone } = QUADRANT_EMBLEMS[quadrant]
   const name = t(`common.quadrants.${quadrant}`)
   const meaning = t(`matrix.meanings.${quadrant}`)
   const known = count !== undefined
+  const figure = known ? t('matrix.count', { count }) : ''
+  const needed = (NAME_WIDTH + DIGIT_WIDTH * figure.length) * textScale
+  const roomForIcon = width >= needed + ICON_AND_PLUS
   return (
-    <View>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
+    >
       <View role="heading" aria-level={2}>
         <Touchable
           aria-label={
@@ -27,12 +42,14 @@ export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
           style={styles.target}
         >
           <View style={styles.name}>
-            <Icon name={icon} size={16} color={tone} />
+            {roomForIcon && (
+              <Icon name={icon} size={largeText ? 22 : 16} color={tone} />
+            )}
             <Text variant="button" weight="bold" color={tone}>
               {name}
             </Text>
             <Text variant="chip" weight="medium" color={tone}>
-              {known && t('matrix.count', { count })}
+              {figure}
             </Text>
           </View>
           <Text variant="badge" weight="regular" color={tone}>

@@ -4,14 +4,22 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, Icon, Text, useToast } from '@/components'
 import type { TaskCounts } from '@/features/tasks'
-import { EDGE } from '@/theme'
+import { EDGE, useTheme } from '@/theme'
+
+const HEIGHT = 84
 
 /** The strip beside the mic. A toast takes its place, and so covers no card. */
 export function SortBar({ counts }: { counts: TaskCounts | undefined }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { largeText, textScale } = useTheme()
   const covered = useToast(({ toast }) => toast !== null)
-  if (covered || !counts) return <View style={styles.bar} />
+  if (covered || !counts) {
+    // In large text a toast runs to two tall lines.
+    const grown = covered &&
+      largeText && { height: (HEIGHT * (1 + textScale)) / 2 }
+    return <View style={[styles.bar, grown]} />
+  }
   const hasCards = QUADRANTS.some((quadrant) => counts[quadrant] > 0)
   return (
     <View style={styles.bar}>
@@ -42,7 +50,7 @@ export function SortBar({ counts }: { counts: TaskCounts | undefined }) {
 
 const styles = StyleSheet.create({
   bar: {
-    height: 84,
+    height: HEIGHT,
     paddingLeft: EDGE,
     paddingRight: 88,
     justifyContent: 'center',

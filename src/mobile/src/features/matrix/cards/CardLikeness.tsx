@@ -1,10 +1,10 @@
 import { looksUrgent } from '@voice-do-diary/core/matrix'
 import { View } from 'react-native'
-import { CheckMark } from '@/components'
+import { CheckMark, Icon } from '@/components'
 import type { EntrySummary } from '@/features/entries'
 import { UrgentBadge, useTaskFacts } from '@/features/tasks'
-import { useCardStyles } from './cardStyles'
-import { CardWords, GripIcon, useCheckLook } from './CardWords'
+import { useCardControls, useCardStyles } from './cardStyles'
+import { CardWords } from './CardWords'
 
 interface Props {
   task: EntrySummary
@@ -14,7 +14,7 @@ interface Props {
 /** A card with no controls, to carry about. */
 export function CardLikeness({ task, now }: Props) {
   const styles = useCardStyles()
-  const check = useCheckLook()
+  const { check, grip } = useCardControls()
   const facts = useTaskFacts(task, now)
   return (
     <View style={styles.cell}>
@@ -27,8 +27,8 @@ export function CardLikeness({ task, now }: Props) {
       <View style={check.style}>
         <CheckMark round checked={false} size={check.size} />
       </View>
-      <View style={[styles.grip, styles.gripFace]}>
-        <GripIcon />
+      <View style={[grip.style, styles.gripFace]}>
+        <Icon name="grip-vertical" size={grip.size} />
       </View>
     </View>
   )

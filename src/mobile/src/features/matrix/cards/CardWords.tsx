@@ -1,7 +1,7 @@
 import { isNewTask } from '@voice-do-diary/core/matrix'
 import type { ComponentProps, ReactNode } from 'react'
 import { View } from 'react-native'
-import { Icon, Text } from '@/components'
+import { Text } from '@/components'
 import type { EntrySummary } from '@/features/entries'
 import { NewBadge, TaskFacts } from '@/features/tasks'
 import { useTheme } from '@/theme'
@@ -19,7 +19,7 @@ export function CardWords({ task, facts, urgentHint }: Props) {
   const isNew = isNewTask(task)
   return (
     <View style={[styles.words, largeText && styles.roomyWords]}>
-      <View aria-hidden style={styles.inert}>
+      <View aria-hidden style={[styles.title, largeText && styles.roomyTitle]}>
         <Text
           variant={largeText ? 'secondary' : 'chip'}
           weight="medium"
@@ -39,16 +39,4 @@ export function CardWords({ task, facts, urgentHint }: Props) {
       )}
     </View>
   )
-}
-
-export function GripIcon() {
-  return <Icon name="grip-vertical" size={useTheme().largeText ? 24 : 15} />
-}
-
-/** The size and place of a card's tick. */
-export function useCheckLook() {
-  const styles = useCardStyles()
-  return useTheme().largeText
-    ? { size: 24, style: [styles.check, styles.roomyCheck] }
-    : { size: 18, style: styles.check }
 }

@@ -1,12 +1,13 @@
 import { isNewTask, looksUrgent, quadrantOf } from '@voice-do-diary/core/matrix'
 import { memo, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
-import { Touchable } from '@/components'
+import { Icon, Touchable } from '@/components'
 import type { EntrySummary } from '@/features/entries'
 import {
+  equalProps,
   spokenTask,
   type TaskActions,
   TaskCheck,
@@ -16,8 +17,8 @@ import {
 } from '@/features/tasks'
 import { useDrag } from '../drag/createDrag'
 import { useCardPan } from '../drag/useCardPan'
-import { useCardStyles } from './cardStyles'
-import { CardWords, GripIcon, useCheckLook } from './CardWords'
+import { useCardControls, useCardStyles } from './cardStyles'
+import { CardWords } from './CardWords'
 
 /** What every card on the board shares. */
 export interface CardProps {
@@ -34,7 +35,7 @@ export const TaskCard = memo(function TaskCard({
 }: CardProps & { task: EntrySummary }) {
   const { t } = useTranslation()
   const styles = useCardStyles()
-  const check = useCheckLook()
+  const controls = useCardControls()
   const facts = useTaskFacts(task, now)
   const { title } = task
 
@@ -67,18 +68,21 @@ export const TaskCard = memo(function TaskCard({
           onPress={() => unlessDragged(() => actions.open(task))}
           style={styles.surface}
         />
-        <TaskCheck {...check} task={task} onToggle={actions.toggleDone} />
-        <View style={styles.grip}>
+        <TaskCheck
+          {...controls.check}
+          task={task}
+          onToggle={actions.toggleDone}
+        />
+        <View style={controls.grip.style}>
           <GestureDetector gesture={gripPan}>
-            <View ref={grip} collapsable={false} style={fill}>
-              <Touchable
-                aria-label={t('matrix.moveTask', { title })}
-                onPress={() => unlessDragged(() => onMove(task))}
-                style={styles.gripFace}
-              >
-                <GripIcon />
-              </Touchable>
-            </View>
+            <Touchable
+              ref={grip}
+              aria-label={t('matrix.moveTask', { title })}
+              onPress={() => unlessDragged(() => onMove(task))}
+              style={styles.gripFace}
+            >
+              <Icon name="grip-vertical" size={controls.grip.size} />
+            </Touchable>
           </GestureDetector>
         </View>
         <CardWords
@@ -97,6 +101,4 @@ export const TaskCard = memo(function TaskCard({
       </View>
     </GestureDetector>
   )
-})
-
-const { fill } = StyleSheet.create({ fill: { flex: 1 } })
+}, equalProps)

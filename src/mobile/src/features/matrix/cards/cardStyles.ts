@@ -1,8 +1,19 @@
-import { radius, shadow, themedStyles, TOUCH } from '@/theme'
+import { radius, shadow, themedStyles, TOUCH, useTheme } from '@/theme'
 
 /** Between a card and its quadrant's edge. The tick and the grip reach into it. */
 const INSET = 7
 const GAP = 6
+
+/** The size and place of a card's tick and grip. */
+export function useCardControls() {
+  const { check, grip, roomyCheck, roomyGrip } = useCardStyles()
+  return useTheme().largeText
+    ? {
+        check: { size: 24, style: [check, roomyCheck] },
+        grip: { size: 24, style: [grip, roomyGrip] },
+      }
+    : { check: { size: 18, style: check }, grip: { size: 15, style: grip } }
+}
 
 export const useCardStyles = themedStyles((colors) => ({
   cell: { paddingTop: 1, paddingBottom: GAP - 1 },
@@ -25,13 +36,14 @@ export const useCardStyles = themedStyles((colors) => ({
     minHeight: TOUCH,
     paddingVertical: 9,
     paddingLeft: 39,
-    paddingRight: 24,
+    paddingRight: INSET + 3,
     justifyContent: 'center',
     gap: 3,
     pointerEvents: 'box-none',
   },
-  roomyWords: { paddingLeft: 50, paddingRight: 38 },
-  inert: { pointerEvents: 'none' },
+  roomyWords: { paddingLeft: 50 },
+  title: { paddingRight: 14, pointerEvents: 'none' },
+  roomyTitle: { paddingRight: 26 },
   check: {
     position: 'absolute',
     top: 1,
@@ -45,12 +57,13 @@ export const useCardStyles = themedStyles((colors) => ({
   grip: {
     position: 'absolute',
     top: 1,
-    bottom: GAP - 1,
     right: 0,
     width: TOUCH,
+    height: TOUCH,
   },
+  roomyGrip: { top: 6 },
   gripFace: {
-    flex: 1,
+    height: TOUCH,
     paddingRight: INSET + 2,
     borderRadius: radius.tile,
     alignItems: 'flex-end',

@@ -20,13 +20,14 @@ const INTENT = 12
 /** Scrolls by itself under a card carried to its top or bottom edge. */
 export function EdgeScroll(props: Props) {
   const { lifted, motion } = useDrag()
-  const { stage, travel, scrolled } = motion
+  const { stage, travel, scrolled, scrolledAt } = motion
   const scroller = useAnimatedRef<Animated.ScrollView>()
   const offset = useSharedValue(0)
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrolled.set(scrolled.get() + contentOffset.y - offset.get())
     offset.set(contentOffset.y)
+    scrolledAt.set(Date.now())
   })
   const frames = useFrameCallback(({ timeSincePreviousFrame }) => {
     const measured = stage.get()

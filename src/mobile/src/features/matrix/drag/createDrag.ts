@@ -7,7 +7,7 @@ import type { View } from 'react-native'
 import { withSpring, withTiming } from 'react-native-reanimated'
 import { createStore } from 'zustand'
 import type { EntrySummary } from '@/features/entries'
-import { dragEnded, type TaskActions } from '@/features/tasks'
+import { dragEnded } from '@/features/tasks'
 import { type Haptics, requiredContext } from '@/ports'
 import { MOTION_MS } from '@/theme'
 import {
@@ -44,7 +44,7 @@ const SETTLE_MS = 250
 export function createDrag(
   motion: DragMotion,
   haptics: Haptics,
-  move: TaskActions['move']
+  onDrop: (task: EntrySummary, to: Quadrant) => void
 ) {
   const lifted = createStore<Lifted | null>(() => null)
   const views: Partial<Record<Part, View | null>> = {}
@@ -76,7 +76,7 @@ export function createDrag(
   }
 
   /** Without an `end`, the touch was lost and nothing moves. */
-  async function release(end?: { travel: Point; scrolled: number }) {
+  function release(end?: { travel: Point; scrolled: number }) {
     const card = lifted.getState()
     if (!held || !card) return
     const to = end && quadrantAt(held.stage, end.travel, end.scrolled)
@@ -84,15 +84,15 @@ export function createDrag(
     dragEnded()
     motion.stage.set(null)
     motion.height.set(withTiming(0, BRIEFLY))
-    const settled = new Promise<void>((done) => setTimeout(done, SETTLE_MS))
     if (to && to !== quadrantOf(card.task)) {
       motion.opacity.set(withTiming(0, BRIEFLY))
-      await move(card.task, to)
+      onDrop(card.task, to)
     } else {
       motion.travel.set(withSpring(ORIGIN, { ...BRIEFLY, dampingRatio: 0.8 }))
     }
-    await settled
-    if (lifted.getState() === card) lifted.setState(null, true)
+    setTimeout(() => {
+      if (lifted.getState() === card) lifted.setState(null, true)
+    }, SETTLE_MS)
   }
 
   return {
@@ -104,7 +104,7 @@ export function createDrag(
     abandon(card: View | null) {
       if (held?.card !== card) return
       motion.holder.set(null)
-      void release()
+      release()
     },
     register(part: Part, view: View | null) {
       views[part] = view

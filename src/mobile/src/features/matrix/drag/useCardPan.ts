@@ -13,6 +13,8 @@ import { useDrag } from './createDrag'
 
 const AT_ONCE = { minDistance: 5 }
 const AFTER_A_HOLD = { activateAfterLongPress: 300 }
+/** A finger that lands this soon after a scroll means to stop it, not to lift a card. */
+const COASTING_MS = 100
 // A browser lets a finger either scroll or drag, so there it keeps to the grip.
 const IN_BROWSER = Platform.OS === 'web'
 
@@ -22,7 +24,7 @@ type ViewRef = RefObject<View | null>
 export function useCardPan(task: EntrySummary, card: ViewRef, grip?: ViewRef) {
   const { motion, lift, release } = useDrag()
   const config = useMemo<PanGestureConfig>(() => {
-    const { holder, touchDown, travel, scrolled } = motion
+    const { holder, touchDown, travel, scrolled, scrolledAt } = motion
     const mouseOnly = IN_BROWSER && !grip
 
     function grab(at: Point) {
@@ -41,7 +43,9 @@ export function useCardPan(task: EntrySummary, card: ViewRef, grip?: ViewRef) {
       maxPointers: 1,
       onBegin: ({ handlerTag, pointerType, absoluteX, absoluteY }) => {
         'worklet'
-        const refused = mouseOnly && pointerType !== PointerType.MOUSE
+        const coasting = Math.abs(Date.now() - scrolledAt.get()) < COASTING_MS
+        const refused =
+          pointerType !== PointerType.MOUSE && (mouseOnly || coasting)
         if (refused || holder.get() !== null)
           GestureStateManager.fail(handlerTag)
         else touchDown.set({ x: absoluteX, y: absoluteY })

@@ -31,6 +31,8 @@ export function useDragMotion(onCross: () => void) {
     over,
     /** The gesture whose finger is on the card. */
     holder: useSharedValue<number | null>(null),
+    /** When any part of the board last scrolled. */
+    scrolledAt: useSharedValue(0),
     touchDown: useSharedValue(ORIGIN),
     /** From 0 on the board to 1 in the air. */
     height: useSharedValue(0),

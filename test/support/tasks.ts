@@ -8,6 +8,16 @@ import { centreOf } from './pointers'
 export const LONGEST_TITLE =
   'Ask the Stadtwerke about the Fernwärmeanschlussgebühr, then compare it with last year and write back to the landlord too'
 
+export async function runSql(page, statements) {
+  const userId = await page.evaluate(
+    () => JSON.parse(localStorage['secrets.signIn']).user.id
+  )
+  await page.evaluate(
+    ([name, batch]) => window.preview.sqlHost.batch(name, batch),
+    [databaseName(userId), statements]
+  )
+}
+
 /** Puts tasks straight into the phone's database, the first being the newest, and restarts. */
 export async function addTasks(phone, tasks) {
   const { page } = phone
@@ -23,13 +33,7 @@ export async function addTasks(phone, tasks) {
     const stamped = applyEdit('entries', undefined, row, editor)
     return upsertStatement('entries', stamped, false)
   })
-  const userId = await page.evaluate(
-    () => JSON.parse(localStorage['secrets.signIn']).user.id
-  )
-  await page.evaluate(
-    ([name, batch]) => window.preview.sqlHost.batch(name, batch),
-    [databaseName(userId), statements]
-  )
+  await runSql(page, statements)
   await page.reload()
   await phone.mic.waitFor()
 }
@@ -55,11 +59,20 @@ export async function carry(pointer, from, to) {
   await pointer.move('x' in to ? to : await centreOf(to))
 }
 
-/** Pulls a row sideways, and keeps hold of it. */
+/** Pulls a row sideways and keeps hold of it. Gives the point where it began. */
 export async function pull(pointer, row, distance) {
   const { x, y } = await centreOf(row)
   await carry(pointer, row, { x: x + distance, y })
+  return { x, y }
 }
+
+/** Names as they are drawn: a recycling list keeps its elements in any order. */
+export const fromTheTop = (locator) =>
+  locator.evaluateAll((elements) =>
+    elements
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map((element) => element.ariaLabel ?? element.textContent)
+  )
 
 /** The haptic cues played since the last call. */
 export const takeHaptics = (page) =>

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: 4,
+    gap: 6,
   },
 })

@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list'
-import { Activity, useDeferredValue, useEffect, useRef } from 'react'
+import { Activity, useDeferredValue, useEffect, useRef, useState } from 'react'
 import { Platform } from 'react-native'
 import type { Scope } from './taskClauses'
 
@@ -18,9 +18,13 @@ const IN_FEW_PASSES = { initialDrawBatchSize: 16 }
 export function ScopedList<T>(props: Props<T>) {
   // A browser gives a covered screen no size. A list that measured that would lose its place.
   const covered = !useIsFocused() && Platform.OS === 'web'
+  // A paused FlashList fails if it loses rows, so changes wait until it has resumed.
+  const waking = useDeferredValue(covered)
+  const [data, setData] = useState(props.data)
+  if (!covered && !waking && data !== props.data) setData(props.data)
   return (
     <Activity mode={covered ? 'hidden' : 'visible'}>
-      <List {...props} />
+      <List {...props} data={data} />
     </Activity>
   )
 }

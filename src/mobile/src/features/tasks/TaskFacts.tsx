@@ -75,7 +75,7 @@ interface Props {
   children?: ReactNode
 }
 
-/** Drawn for the eye only: whatever holds it is labelled with `spokenTask`. */
+/** Drawn for the eye only: whatever holds it says the facts in its name. */
 export function TaskFacts({ facts, variant = 'meta', children }: Props) {
   const { largeText } = useTheme()
   const iconSize = largeText ? 18 : 13

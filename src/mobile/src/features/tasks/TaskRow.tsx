@@ -17,7 +17,7 @@ import { NewBadge } from './NewBadge'
 import { type Swipe, SwipeRow } from './SwipeRow'
 import { unlessDragged } from './tapGuard'
 import { TaskCheck } from './TaskCheck'
-import { spokenTask, TaskFacts, useTaskFacts } from './TaskFacts'
+import { TaskFacts, useTaskFacts } from './TaskFacts'
 import { UrgentHint } from './UrgentHint'
 import type { TaskActions } from './useTaskActions'
 
@@ -48,6 +48,13 @@ export const TaskRow = memo(function TaskRow({
   const place = isNewTask(task)
     ? t('matrix.new')
     : t('tasks.inQuadrant', { quadrant: t(`common.quadrants.${quadrant}`) })
+  // Voice control needs the visible words first. What only icons say follows.
+  const name = [
+    title,
+    ...facts.flatMap(({ text }) => text ?? []),
+    ...facts.flatMap(({ icon, spoken }) => (icon ? spoken : [])),
+    done ? t('common.done') : place,
+  ].join(', ')
   const toggle: Swipe = {
     label: t(done ? 'tasks.reopen' : 'common.done'),
     icon: done ? 'rotate-ccw' : 'check',
@@ -73,11 +80,7 @@ export const TaskRow = memo(function TaskRow({
         />
         <View style={[styles.middle, !largeText && styles.abreast]}>
           <Touchable
-            aria-label={spokenTask(
-              title,
-              facts,
-              done ? t('common.done') : place
-            )}
+            aria-label={name}
             accessibilityActions={[{ name: 'delete', label: remove.label }]}
             onAccessibilityAction={({ nativeEvent }) => {
               if (nativeEvent.actionName === 'delete') void remove.run()

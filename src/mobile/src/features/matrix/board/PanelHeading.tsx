@@ -37,7 +37,6 @@ export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
           aria-label={
             known ? t('matrix.heading', { quadrant: name, count }) : name
           }
-          accessibilityHint={meaning}
           onPress={onPress}
           style={styles.target}
         >
@@ -52,10 +51,13 @@ export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
               {figure}
             </Text>
           </View>
-          <Text variant="badge" weight="regular" color={tone}>
-            {meaning}
-          </Text>
         </Touchable>
+      </View>
+      <View style={styles.meaning}>
+        {' '}
+        <Text variant="badge" weight="regular" color={tone}>
+          {meaning}
+        </Text>
       </View>
       <View style={styles.plus}>
         <AddToQuadrant scope={scope} quadrant={quadrant} />
@@ -67,7 +69,7 @@ export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
 const styles = StyleSheet.create({
   target: {
     paddingTop: 11,
-    paddingBottom: 7,
+    paddingBottom: 23,
     paddingLeft: 12,
     borderRadius: radius.card,
   },
@@ -77,6 +79,13 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 5,
+  },
+  // Lies over the foot of the heading's target.
+  meaning: {
+    marginTop: -23,
+    paddingBottom: 7,
+    paddingLeft: 12,
+    pointerEvents: 'none',
   },
   plus: { position: 'absolute', top: 0, right: 0 },
 })

@@ -1,7 +1,8 @@
 import { INBOX_ID, LIMITS, type Project } from '@voice-do-diary/core/model'
+import { applyEdit } from '@voice-do-diary/core/sync'
 import { fitsWithin, foldText, singleLine } from '@voice-do-diary/core/text'
 import { v7 as uuid } from 'uuid'
-import type { Database } from '@/db'
+import { type Database, decodeStamped, upsertStatement } from '@/db'
 import { TASKS_OF_PROJECT } from './taskCounts'
 import { readProjects } from './useProjects'
 
@@ -70,14 +71,18 @@ export function deleteProject(
     if (id === INBOX_ID) throw new Error('Inbox cannot be deleted')
     await transaction.update('projects', id, { deleted: true })
     if (tasks === 'move') return
-    const doomed = await database.query<{ id: string }>(
-      `SELECT id ${TASKS_OF_PROJECT}`,
-      [id]
-    )
-    await Promise.all(
-      doomed.map((task) =>
-        transaction.update('entries', task.id, { deleted: true })
+    // One read for them all: `update` would make a trip for each of thousands.
+    for (const stored of await database.query(`SELECT * ${TASKS_OF_PROJECT}`, [
+      id,
+    ])) {
+      const task = decodeStamped('entries', stored)
+      const deleted = applyEdit(
+        'entries',
+        task,
+        { deleted: true },
+        database.editor
       )
-    )
+      transaction.run('entries', ...upsertStatement('entries', deleted, true))
+    }
   })
 }

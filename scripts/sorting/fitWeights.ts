@@ -19,7 +19,7 @@ const KEPT_SHARE = 0.5
 /** Our examples are few, and the closest to what people will say. */
 const OWN_REPEATS = 5
 /** A feature of fewer texts than this is a name or a quirk. */
-const FEWEST_TEXTS = 5
+const FEWEST_TEXTS = { word: 3, pair: 6 }
 
 const featuresOfText = (text: string) =>
   featuresOf(readUtterance({ text, now: 0, timeZone: 'UTC', as: 'auto' }))
@@ -30,7 +30,10 @@ function blankWeights(texts: LabelledText[]): Weights {
     for (const name of featuresOfText(text).keys())
       counts.set(name, (counts.get(name) ?? 0) + 1)
   const common = [...counts]
-    .filter(([, count]) => count >= FEWEST_TEXTS)
+    .filter(
+      ([name, count]) =>
+        count >= FEWEST_TEXTS[name.includes(' ') ? 'pair' : 'word']
+    )
     .map(([name]) => name)
   return new Map(common.sort().map((name) => [name, ENTRY_KINDS.map(() => 0)]))
 }

@@ -29,12 +29,13 @@ export function ownTexts(): LabelledText[] {
 }
 
 const SHORTEST_OPENING = 10
+const SHORTEST_HALF = 18
 const DREAM_CUE =
   /^.{0,60}?\b(dream\w*|nightmare)( that| where)? (?=(i|my|we|a|the)\b)/i
 
 /**
- * The text, its opening, and a dream without the words that give it away, so
- * that neither length nor a cue is what the classifier learns.
+ * The text, its opening, its halves, and a dream without the words that give it
+ * away, so that neither length nor a cue is what the classifier learns.
  */
 export function tellingsOf(
   { text, kind }: LabelledText,
@@ -42,6 +43,12 @@ export function tellingsOf(
 ): string[] {
   const uncued = kind === 'dream' ? text.replace(DREAM_CUE, '') : text
   const length = SHORTEST_OPENING * (1 + 2 * random())
-  const opening = uncued.split(' ').slice(0, length).join(' ')
-  return [...new Set([text, uncued, opening])]
+  const words = uncued.split(' ')
+  const middle = Math.floor(words.length / 2)
+  const halves =
+    middle < SHORTEST_HALF ? [] : [words.slice(0, middle), words.slice(middle)]
+  const parts = [words.slice(0, length), ...halves].map((part) =>
+    part.join(' ')
+  )
+  return [...new Set([text, uncued, ...parts])]
 }

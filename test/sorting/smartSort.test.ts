@@ -12,6 +12,8 @@ test.each([
   ['A bear was driving the bus and nobody cared', 'dream'],
   ['We won the pitch and went out to celebrate', 'diary'],
   ['I parked on level three near the lifts', 'note'],
+  ['I am in cabin nine on deck four', 'note'],
+  ['I can never remember how to spell necessary', 'note'],
   ['I left my charger in the library', 'note'],
   ['The spare key is in the blue pot by the shed', 'note'],
   ['Ich war in meiner alten Schule', 'note'],

@@ -15,8 +15,8 @@ import trained from './weights.json' with { type: 'json' }
 const WEIGHTS: Weights = new Map(trained as [string, number[]][])
 /** Less sure than this, the classifier leaves a cue alone. */
 const CHANCE_TO_OVERRULE = 0.85
-/** Jottings are commoner in life than in the training text, so this keeps a note. */
-const CHANCE_TO_STAY_NOTE = 0.15
+/** Most short captures are jottings, so the fewer the words, the less doubt keeps a note. */
+const NOTE_CHANCE_PER_WORD = 0.015
 /** With no more known words than this share, the text is in another language. */
 const FOREIGN_SHARE = 0.5
 /** A longer text may open like a task and go on to be something else. */
@@ -43,7 +43,8 @@ function smartKind(input: SortInput): EntryKind {
   )
   if (cue)
     return chanceOf(likeliest) > CHANCE_TO_OVERRULE ? likeliest : cue.kind
-  return chanceOf('note') >= CHANCE_TO_STAY_NOTE ? 'note' : likeliest
+  const enoughForNote = NOTE_CHANCE_PER_WORD * utterance.words.length
+  return chanceOf('note') >= enoughForNote ? 'note' : likeliest
 }
 
 /** The classifier tells the kind, and the phone's own rules do the rest. */

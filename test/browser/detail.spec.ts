@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures'
 import { centreOf, POINTERS } from '../support/pointers'
-import { failWrites, runSql } from '../support/storage'
 
 const itemsOf = (phone) => phone.field(/^Item \d/)
 const audioOf = (page) => (read) => page.locator('audio').evaluate(read)
@@ -10,8 +9,8 @@ async function openBudgetTask(phone) {
   await phone.button(/^Send the budget draft/).click()
 }
 
-const untilStored = (page, rows) =>
-  expect.poll(() => runSql(page, `SELECT 1 FROM ${rows}`)).not.toEqual([])
+const untilStored = (phone, rows) =>
+  expect.poll(() => phone.sql(`SELECT 1 FROM ${rows}`)).not.toEqual([])
 
 async function pick(phone, row, option) {
   await phone.button(row).click()
@@ -75,7 +74,7 @@ test("a task's edits save themselves, and outlast a change of type and a restart
   await phone.button(/^Send the final budget/).click()
   await phone.field('Details').fill('Typed just before the app was kil')
   await untilStored(
-    page,
+    phone,
     "entries LEFT JOIN unsavedEdits WHERE ifnull(content, body) LIKE '%was kil%'"
   )
   await phone.restart()
@@ -114,13 +113,14 @@ test('a blank title, too much text and a failed save lose nothing', async ({
   await phone.button('Open').click()
   await expect(phone.field('Title')).toHaveValue('x'.repeat(123))
 
-  await failWrites(page, true)
+  // Every write now fails, as on a full disk.
+  await phone.sql('PRAGMA query_only = 1')
   await phone.field('Title').fill('Short enough')
   await expect(page.getByRole('alert')).toContainText('not saved yet')
   await phone.button('Back').click()
   await phone.button('Open').click()
   await expect(phone.field('Title')).toHaveValue('Short enough')
-  await failWrites(page, false)
+  await phone.sql('PRAGMA query_only = 0')
   await phone.button('Back').click()
   await expect(phone.button(/^Short enough/)).toBeVisible()
   for (const complaint of complaints.splice(0))
@@ -142,15 +142,15 @@ test('a checklist is added to, ticked, ordered and pruned by keyboard alone', as
   await expect(phone.button('Move Sign it')).toBeFocused()
   await press('ArrowUp', 'ArrowUp', 'ArrowUp', 'ArrowUp', 'ArrowDown')
   await expect(page.getByRole('log')).toHaveText('Moved to 2 of 4')
-  await untilStored(page, "checklistItems WHERE text = 'Sign it'")
+  await untilStored(phone, "checklistItems WHERE text = 'Sign it'")
   await press('Enter')
   await phone.button('Delete item').press('Enter')
   await expect(itemsOf(phone)).toHaveCount(3)
-  await untilStored(page, 'checklistItems WHERE deleted')
+  await untilStored(phone, 'checklistItems WHERE deleted')
   await phone.button('Undo').press('Enter')
 
   await untilStored(
-    page,
+    phone,
     "checklistItems WHERE text = 'Sign it' AND NOT deleted"
   )
   await phone.restart()

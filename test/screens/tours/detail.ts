@@ -1,5 +1,4 @@
 import { centreOf, mouse } from '../../support/pointers'
-import { runSql } from '../../support/storage'
 
 const LONG_TITLE =
   'Ask the housing office whether the deposit for the flat on Mill Street can be paid in two parts before the end of August'
@@ -49,13 +48,13 @@ export async function tour(phone, shot) {
   await phone.button('Back').click()
 
   const podcast = "WHERE title LIKE 'Podcast%'"
-  await runSql(page, `UPDATE entries SET conflictOf = id ${podcast}`)
-  await runSql(page, 'DELETE FROM audioFiles')
+  await phone.sql(`UPDATE entries SET conflictOf = id ${podcast}`)
+  await phone.sql('DELETE FROM audioFiles')
   await open(/^Podcast idea/)
   await shot('note-conflict')
   await phone.button('Back').click()
 
-  await runSql(page, `UPDATE entries SET deleted = 1 ${podcast}`)
+  await phone.sql(`UPDATE entries SET deleted = 1 ${podcast}`)
   await phone.button(/^Podcast idea/).click()
   await phone.text('This entry is gone').waitFor()
   await shot('gone')

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   action: {
     minHeight: TOUCH,
+    paddingVertical: 11,
     marginTop: -8,
     marginBottom: -12,
     alignSelf: 'flex-start',

@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { radius, themedStyles } from '@/theme'
 import { Input, type InputProps } from './Input'
+import { LiveText } from './LiveText'
 import { Text } from './Text'
-import { useSpokenAlert } from './useSpokenAlert'
 
 interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   error?: string | null
@@ -35,18 +35,17 @@ export function TextField({ error, style, ...props }: Props) {
 }
 
 export function FieldError({ message }: { message?: string | null }) {
-  useSpokenAlert(message)
   if (!message) return null
   return (
-    <Text
+    <LiveText
       role="alert"
-      aria-live="polite"
+
       variant="meta"
       weight="medium"
       color="red"
     >
       {message}
-    </Text>
+    </LiveText>
   )
 }
 

@@ -6,7 +6,7 @@ import {
   Button,
   type Emblem,
   Icon,
-  Text,
+  LiveText,
   useAttempt,
   useNow,
 } from '@/components'
@@ -49,9 +49,9 @@ export function BackupStatus({ recording }: { recording: Recording }) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={16} color={tone} />
-      <Text aria-live="polite" variant="meta" color={tone} style={styles.state}>
+      <LiveText variant="meta" color={tone} style={styles.state}>
         {t(`backup.states.${state}`)}
-      </Text>
+      </LiveText>
       {state === 'failed' && (
         <Button
           compact

@@ -8,7 +8,7 @@ import {
   ListRow,
   QUADRANT_EMBLEMS,
   Sheet,
-  Text,
+  LiveText,
   Tile,
   useNow,
 } from '@/components'
@@ -88,8 +88,7 @@ export function TaskPicker({ value, onChange, onClose }: Props) {
             onPress={() => pick(task.id)}
           />
         ))}
-        <Text
-          aria-live="polite"
+        <LiveText
           variant="secondary"
           color="inkSoft"
           centered
@@ -98,7 +97,7 @@ export function TaskPicker({ value, onChange, onClose }: Props) {
           {tasks.length > LISTED && t('focus.picker.more', { listed: LISTED })}
           {tasks.length === 0 &&
             t(terms.length > 0 ? 'focus.picker.noMatch' : 'focus.picker.empty')}
-        </Text>
+        </LiveText>
       </View>
     </Sheet>
   )

@@ -2,7 +2,7 @@ import type { Entry } from '@voice-do-diary/core/model'
 import { reminderTime } from '@voice-do-diary/core/reminders'
 import { deadlineAt, hasTime } from '@voice-do-diary/core/time'
 import { useTranslation } from 'react-i18next'
-import { Text, useNow } from '@/components'
+import { LiveText, Text, useNow } from '@/components'
 import { useFormat } from '@/i18n'
 import { useServices } from '@/ports'
 import { useNotificationAccess } from './access'
@@ -26,9 +26,9 @@ export function ReminderNotice({
   const when = format.deadline(deadlineAt(fireAt), now, 'inSentence')
   if (fireAt <= now) {
     return (
-      <Text aria-live="polite" variant="meta" color="amber">
+      <LiveText variant="meta" color="amber">
         {t('reminders.passed', { when })}
-      </Text>
+      </LiveText>
     )
   }
   return (

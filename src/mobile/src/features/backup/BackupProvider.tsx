@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSession } from '@/features/auth'
+import { useStore } from 'zustand'
+import { useSession, useSignInStore } from '@/features/auth'
 import { useSync } from '@/features/sync'
 import { requiredContext } from '@/ports'
 import { createDownloader } from './downloader'
@@ -19,6 +20,8 @@ export function BackupProvider({ children }: PropsWithChildren) {
     ...createUploader(session, { syncNow, notice: t('backup.notice') }),
     ...createDownloader(session),
   }))
-  useEffect(() => backup.watch(), [backup])
+  // Starting afresh after a renewed sign-in retries what the old one was refused.
+  const expired = useStore(useSignInStore().state, (state) => state.expired)
+  useEffect(() => (expired ? undefined : backup.watch()), [backup, expired])
   return <BackupContext value={backup}>{children}</BackupContext>
 }

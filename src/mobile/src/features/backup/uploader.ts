@@ -67,7 +67,7 @@ export function createUploader(
     const upload = await findUpload(database, id)
     // Deleted meanwhile. It waits, in case Undo brings it back.
     if (!upload) return setUploadState(database, id, 'local')
-    if (failures === 0) await setUploadState(database, id, 'uploading')
+    await setUploadState(database, id, 'uploading')
 
     const { status, retryAfter } = (await send(upload)) ?? { status: 0 }
     if (status) outOfRoom.setState(status === NO_ROOM)

@@ -2,7 +2,7 @@ import { monthAround, recordingsLeft } from '@voice-do-diary/core/allowance'
 import { hasPremium } from '@voice-do-diary/core/model'
 import { type PropsWithChildren, useEffect, useMemo, useState } from 'react'
 import { useNow } from '@/components'
-import { useSession, useSignInStore } from '@/features/auth'
+import { accountFlag, useSession, useSignInStore } from '@/features/auth'
 import { useFormat } from '@/i18n'
 import { requiredContext, useObserved } from '@/ports'
 import { createSubscription, type Subscription } from './subscription'
@@ -13,7 +13,12 @@ export const [SubscriptionContext, useSubscription] =
 export function SubscriptionProvider({ children }: PropsWithChildren) {
   const session = useSession()
   const { updateUser } = useSignInStore()
-  const [subscription] = useState(() => createSubscription(session, updateUser))
+  const [subscription] = useState(() =>
+    createSubscription(session, {
+      updateUser,
+      purchaserFlag: accountFlag('purchaser', session.user.getState().id),
+    })
+  )
   useEffect(() => subscription.watch(), [subscription])
   return (
     <SubscriptionContext value={subscription}>{children}</SubscriptionContext>

@@ -16,9 +16,10 @@ afterEach(() => vi.useRealTimers())
 
 async function account(recordings, user) {
   const session = await fakeSession(undefined, user)
-  const subscription = createSubscription(session, async (latest) =>
-    session.user.setState(latest)
-  )
+  const subscription = createSubscription(session, {
+    updateUser: async (latest) => session.user.setState(latest),
+    purchaserFlag: 'purchaser',
+  })
   subscription.watch()
   const entryId = uuid()
   await session.database.write(async (transaction) => {

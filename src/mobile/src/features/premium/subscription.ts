@@ -18,16 +18,20 @@ export type PurchaseResult =
   | 'refused'
   | 'unconfirmed'
 
+interface Options {
+  updateUser: (user: User) => Promise<void>
+  /** Set once this account has bought here: a receipt is not every account's on the phone. */
+  purchaserFlag: string
+}
+
 /** The account's plan: what it allows, and the purchases that change it. */
 export function createSubscription(
   session: Session,
-  updateUser: (user: User) => Promise<void>
+  { updateUser, purchaserFlag }: Options
 ) {
   const { database, api, user, signal } = session
   const { billing, flags, foreground, online, log } = session.services
   const usage = createStore<Usage>(() => ({ from: 0, recordings: 0 }))
-  // The store's receipt is the phone owner's, not every account's on the phone.
-  const purchaserFlag = `purchaser.${user.getState().id}`
 
   function report(error: unknown) {
     if (!signal.aborted && !failureCode(error)) log.failure('check plan', error)

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { useSubmission } from '@/api'
 import { showToast } from '@/components'
 import type { PurchaseResult } from './subscription'
 
@@ -8,7 +8,7 @@ export function usePurchase<Argument = void>(
   purchase: (argument: Argument) => Promise<PurchaseResult>
 ) {
   const { t } = useTranslation()
-  return useMutation({
+  return useSubmission({
     mutationFn: purchase,
     onSuccess: (result) => showToast(t(`premium.results.${result}`)),
   })

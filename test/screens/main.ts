@@ -34,7 +34,9 @@ try {
       })
       page.on('pageerror', console.error)
       await page.addInitScript(
-        (state) => (localStorage.switches ??= JSON.stringify({ state })),
+        (state) =>
+          location.host &&
+          (localStorage.switches ??= JSON.stringify({ state })),
         { textScale }
       )
       await takeTour(name, phoneOn(page), (state, theme) =>

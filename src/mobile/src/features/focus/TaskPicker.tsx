@@ -50,6 +50,8 @@ export function TaskPicker({ value, onChange, onClose }: Props) {
     onClose()
   }
 
+  const more =
+    tasks.length > LISTED ? t('focus.picker.more', { listed: LISTED }) : ''
   return (
     <Sheet title={t('focus.task.link')} onClose={onClose}>
       <View style={styles.search}>
@@ -94,9 +96,11 @@ export function TaskPicker({ value, onChange, onClose }: Props) {
           centered
           style={styles.note}
         >
-          {tasks.length > LISTED && t('focus.picker.more', { listed: LISTED })}
-          {tasks.length === 0 &&
-            t(terms.length > 0 ? 'focus.picker.noMatch' : 'focus.picker.empty')}
+          {tasks.length === 0
+            ? t(
+                terms.length > 0 ? 'focus.picker.noMatch' : 'focus.picker.empty'
+              )
+            : more}
         </LiveText>
       </View>
     </Sheet>

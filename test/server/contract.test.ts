@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe } from 'vitest'
 import { accountContract } from './contract/account'
+import { carelessContract } from './contract/careless'
 import { emailContract } from './contract/email'
 import { guardContract } from './contract/guards'
 import { mediaContract } from './contract/media'
@@ -20,4 +21,5 @@ describe.each(STORAGE_KINDS)('on %s', (kind) => {
   describe('media', () => mediaContract(storage))
   describe('account', () => accountContract(storage))
   describe('every route', () => guardContract(storage))
+  describe('a careless client', () => carelessContract(storage))
 })

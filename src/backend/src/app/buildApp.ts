@@ -19,6 +19,7 @@ import {
 } from '../features/passkeys'
 import { sortRoutes } from '../features/sort'
 import { syncRoutes } from '../features/sync'
+import { ignoreTypeOfEmptyDelete } from '../http/bodies'
 import { replyWithError } from '../http/errorHandler'
 import { contentFreeLogger, type LogOptions, logRequest } from '../http/logging'
 import { Refusal } from '../http/Refusal'
@@ -71,6 +72,8 @@ export function buildApp(dependencies: Dependencies, log?: LogOptions) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store')
   })
+  app.removeContentTypeParser('text/plain')
+  app.addHook('onRequest', ignoreTypeOfEmptyDelete)
   app.addHook('onResponse', logRequest)
   app.addHook('onRoute', (route) => {
     const answers = route.schema?.response as object | undefined

@@ -15,6 +15,11 @@ function asRefusal(error: FastifyError): Refusal {
   if (error.validation) return new Refusal('invalid_request', error.message)
   if (error.statusCode === 413)
     return new Refusal('too_large', 'The request is too large')
+  if (error.statusCode === 415)
+    return new Refusal(
+      'invalid_request',
+      'Set Content-Type to application/json, or for an upload to its audio type'
+    )
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('invalid_request', 'The request could not be read')
   return new Refusal('server_error', 'Something went wrong on our side')

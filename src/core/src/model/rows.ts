@@ -26,7 +26,9 @@ const within = ({ min, max }: { min: number; max: number }) =>
   z.int().min(min).max(max)
 /** Milliseconds since 1970, up to the last that `Date` can hold. */
 const moment = z.int().min(0).max(8.64e15)
-const common = { id: z.uuid(), deleted: z.boolean() }
+/** Ids are compared as text, so each has one spelling. */
+const id = z.uuid().lowercase()
+const common = { id, deleted: z.boolean() }
 
 /** Every table that syncs. What stays on one device is not described here. */
 export const rowSchemas = {
@@ -42,7 +44,7 @@ export const rowSchemas = {
     ...common,
     kind: z.enum(ENTRY_KINDS),
     /** Journal kinds keep theirs unseen, so changing kind loses nothing. */
-    projectId: z.uuid(),
+    projectId: id,
     title: text(1, LIMITS.title),
     body: text(0, LIMITS.body),
     status: z.enum(['open', 'done']),
@@ -61,20 +63,20 @@ export const rowSchemas = {
     /** Minutes east of UTC where the entry was made, to show its clock time. */
     utcOffsetMin: within({ min: -1440, max: 1440 }),
     /** Set on a copy that keeps the text which lost a sync conflict. */
-    conflictOf: z.uuid().nullable(),
+    conflictOf: id.nullable(),
     completedAt: moment.nullable(),
     createdAt: moment,
   }),
   checklistItems: z.object({
     ...common,
-    entryId: z.uuid(),
+    entryId: id,
     text: text(1, LIMITS.itemText),
     done: z.boolean(),
     sortOrder: z.int(),
   }),
   recordings: z.object({
     ...common,
-    entryId: z.uuid(),
+    entryId: id,
     /** Only the server sets this, once it holds the audio. */
     remoteKey: z.string().max(64).nullable(),
     mediaType: z.enum(MEDIA_TYPES),
@@ -86,7 +88,7 @@ export const rowSchemas = {
   }),
   focusSessions: z.object({
     ...common,
-    entryId: z.uuid().nullable(),
+    entryId: id.nullable(),
     phase: z.enum(FOCUS_PHASES),
     plannedMin: within({ min: 1, max: SETTING_RANGES.workMin.max }),
     startedAt: moment,

@@ -4,7 +4,10 @@ import { DEFAULT_SETTINGS, INBOX } from '../model'
 import { readChange } from './change'
 
 const entry = made('entries', { id: 'abcdef00-0000-4000-8000-000000000000' })
-const withStamps = (stamps) => ({ ...entry, stamps })
+const withStamps = (stamps) => ({
+  ...entry,
+  stamps: { ...entry.stamps, ...stamps },
+})
 const unstamped = (table, row) => ({ table, row, stamps: {} })
 
 test.each([

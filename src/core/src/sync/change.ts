@@ -86,7 +86,9 @@ export function readChange(pushed: unknown): RowChange | null {
   const row = rowSchemas[table].safeParse(
     table === 'recordings' ? { ...envelope.row, remoteKey: null } : envelope.row
   ).data
-  if (!row || row.id !== row.id.toLowerCase() || !areStamps(table, stamps))
+  if (!row || !areStamps(table, stamps)) return null
+  // Every edit stamps `deleted`. A row without it would lose each merge unheard.
+  if (!stamps.deleted && row.id !== INBOX_ID && row.id !== SETTINGS_ID)
     return null
   const change = changeOf(table, { row, stamps })
   return keepsFixedRows(change) ? change : null

@@ -21,7 +21,8 @@ export interface Editor {
 
 const TIME_DIGITS = 9
 
-export const STAMP_PATTERN = /^[0-9a-z]{9}\.[\w-]{1,36}$/
+/** Stops some 90 years short of the last stamp, so that a later one can follow. */
+export const STAMP_PATTERN = /^[0-9a-y][0-9a-z]{8}\.[\w-]{1,36}$/
 
 export function stampTime(stamp: Stamp): number {
   return parseInt(stamp.slice(0, TIME_DIGITS), 36)

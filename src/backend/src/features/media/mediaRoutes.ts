@@ -1,4 +1,5 @@
 import { hasPremium, MEDIA_TYPES } from '@voice-do-diary/core/model'
+import { errorCodes, type FastifyRequest } from 'fastify'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { audited } from '../../http/logging'
@@ -10,6 +11,7 @@ import { removeQueuedFile } from './removeFile'
 import { storeUpload } from './storeUpload'
 
 const PATH = '/media/:remoteKey'
+const BARE_FILE = /^(audio\/|application\/octet-stream)/i
 const params = z.object({
   remoteKey: z.string().describe("The recording's id and file extension."),
 })
@@ -19,9 +21,14 @@ export const mediaRoutes: FastifyPluginAsyncZod<Dependencies> = async (
   dependencies
 ) => {
   const { stores, media, now } = dependencies
-  // Audio is left unread here, for the route to stream.
+  // Audio is left unread here, for the route to stream. The key gives its
+  // format, but a body of another type, such as a form, is not the bare file.
   app.removeAllContentTypeParsers()
-  app.addContentTypeParser(/^audio\//, async () => undefined)
+  app.addContentTypeParser('*', async ({ headers }: FastifyRequest) => {
+    const type = headers['content-type']
+    if (type && !BARE_FILE.test(type))
+      throw new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()
+  })
 
   app.put(
     PATH,

@@ -49,7 +49,8 @@ export const syncRoutes: FastifyPluginAsyncZod<Dependencies> = async (
       const { epoch, latest, rows } =
         (await accounts.page(user.id, since, SYNC_BATCH)) ??
         refuseDeletedAccount()
-      const cursor = rows.at(-1)?.seq ?? latest
+      // A `since` above the counter says nothing of what the client has.
+      const cursor = rows.at(-1)?.seq ?? (since > latest ? 0 : latest)
       const changes = rows.map(({ json }) => json).join()
       return (reply as FastifyReply)
         .type('application/json')

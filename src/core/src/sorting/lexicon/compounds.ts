@@ -50,4 +50,4 @@ export const COMPOUNDS = phrases(`
   flip flops, cheese grater, potato|vegetable peeler, tea kettle, udon noodles, chalk paint
   drywall|wood screws, horseradish|antiseptic cream, pomegranate molasses, beef|turkey jerky
   ${anyOf(FRUIT)} sorbet, seaweed salad|snacks, plantain chips, glitter glue, bulgur wheat
-  meeting|calendar invite`)
+  blue|blu tack, hole punch, meeting|calendar invite`)

@@ -23,7 +23,7 @@ export const NUTS = `
 
 export const CHEESES = `
   brie camembert cheddar feta gouda gruyere halloumi mascarpone mozzarella paneer
-  parmesan provolone ricotta stilton`
+  parmesan provolone ricotta stilton asiago edam emmental gorgonzola havarti pecorino`
 
 export const HERBS = `
   basil cardamom chamomile chive cilantro cinnamon coriander cumin dill herb mint
@@ -96,7 +96,7 @@ export const GOODS_ENDINGS = wordSet(`
   powder puree remover repellent rib ring roast roll roller sanitiser sanitizer sauce
   seasoning seed sheet shell slice softener soil solution spray spread starch stick stock
   strip supplement supplies swab tablet tape tender thigh toy tray treat wash wedge wing
-  wipe wrap`)
+  wipe wrap lube grease wax scrub rinse filler`)
 
 export const UNITS = wordSet(`
   bag bar block bottle box bunch bundle can carton case clove container crate cup dozen

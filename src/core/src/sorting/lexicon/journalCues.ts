@@ -26,7 +26,7 @@ export const DREAM_LABELS = phrases(`
 
 /** These tell a dream only as the first words. */
 export const DREAM_OPENINGS = phrases(`
-  ${DREAMT}, dream|nightmare about|where|that|of|in|again|with|i|we|my, i dream i|im|that|we|my
+  ${DREAMT}, i? woke up ${DREAMT}, dream|nightmare about|where|that|of|in|again|with|i|we|my, i dream i|im|that|we|my
   a|an|the|that? ${VERY} ${DREAMLIKE} ${DREAMLIKE}? ${DREAM}, false awakening, sleep paralysis again|last`)
 
 export const DREAM_TELLINGS = phrases(`
@@ -65,6 +65,7 @@ export const DIARY_OPENINGS = phrases(`
   im|i am|feel? ${VERY} ${VERY} ${MOODS}, i feel a? ${VERY} good|great|better|awful|low|down|lost|like
   i? got back|home from, i? didnt|couldnt|barely sleep|slept
   i ${VERY} miss, proud of myself, cant sleep, i? cant stop thinking|crying|smiling
+  a? bit of a|an * day
   three|3 good things, highlight|best part? of my|the day, today im|i am|feel|feeling? ${VERY} ${MOODS}`)
 
 export const DAY_TELLINGS = phrases(`

@@ -16,7 +16,7 @@ export const TASK_LABELS = phrases(`
   todo|todos list?, to do list?, new? task to?, a? reminder ${LINK}, action item|items
   add|create|make a? new? task|todo to|for|called?, add a? to do to?
   add to my|the? todo|task list, add to my|the? to do list, things to do
-  i? dont|mustnt|cant forget to|about|that?, i? do|must not forget to|about|that?
+  i? dont|mustnt|cant forget to|about|that?, i? do|must|lets not forget to|about|that?
   i ${REALLY} dont want to forget to|about|that?
   dont let me forget|miss to|about|that?, remember to, make|be sure to|i|we|you`)
 

@@ -1,21 +1,22 @@
 // node build.js [FOLDER]
 import { build } from 'esbuild'
-import { readFileSync } from 'node:fs'
+import { writeFile } from 'node:fs/promises'
+import { join, resolve } from 'node:path'
 
-const { dependencies } = JSON.parse(
-  readFileSync(new URL('package.json', import.meta.url), 'utf8')
-)
+const outdir = resolve(import.meta.dirname, process.argv[2] ?? 'dist')
 
+// The libraries are bundled too, so that the folder runs wherever it is copied.
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: ['src/main.ts', 'src/operator.ts'],
-  outdir: process.argv[2] ?? 'dist',
+  outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // Core is TypeScript source, so it is bundled; the rest load from node_modules.
-  external: Object.keys(dependencies).filter(
-    (name) => name !== '@voice-do-diary/core'
-  ),
+  // Those written as CommonJS require Node's own modules.
+  banner: {
+    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+  },
 })
+await writeFile(join(outdir, 'package.json'), '{ "type": "module" }\n')

@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { mkdir, mkdtemp, rm } from 'node:fs/promises'
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { createInterface } from 'node:readline'
 import { promisify } from 'node:util'
@@ -57,9 +58,8 @@ export const httpClient = (url, token) => async (method, path, payload) => {
 
 /** The release build, with throw-away storage to run it on. */
 export async function buildProduction() {
-  // Inside the repository, where the bundle finds node_modules.
-  await mkdir(join(repository, '.cache'), { recursive: true })
-  const folder = await mkdtemp(join(repository, '.cache/server-'))
+  // Outside the repository, where no node_modules can make up for a gap in it.
+  const folder = await mkdtemp(join(tmpdir(), 'voice-do-diary-server-'))
   await runNode([join(repository, 'src/backend/build.js'), folder])
   const storage = await openTestStorage('PostgreSQL')
   const mailbox = await startMailbox()

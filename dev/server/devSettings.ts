@@ -13,6 +13,7 @@ export const devSettings = (previewUrl: string) =>
       signInRequestsAnHour: UNTHROTTLED,
       requestsAMinute: UNTHROTTLED,
       mediaBytes: 5 * 1024 ** 3,
+      textBytes: 1024 ** 3,
     },
     relyingParty: {
       domain: 'localhost',

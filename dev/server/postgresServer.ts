@@ -46,17 +46,20 @@ async function administer(statement: string): Promise<void> {
 }
 
 /** Creates the database if it is missing, and gives its address. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(
+  name: string,
+  encoding = 'UTF8'
+): Promise<string> {
   await administer(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING '${encoding}' LOCALE 'C' TEMPLATE template0`
   )
   return urlOf(name)
 }
 
-export async function createThrowawayDatabase() {
+export async function createThrowawayDatabase(encoding?: string) {
   const name = `voice_do_diary_test_${randomBytes(6).toString('hex')}`
   return {
-    url: await ensureDatabase(name),
+    url: await ensureDatabase(name, encoding),
     drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
   }
 }

@@ -66,6 +66,16 @@ test('names each bad setting, and no value', async () => {
   expect(failure.stderr).not.toContain('hunter2')
 })
 
+test('will not start on a database that cannot hold every character', async () => {
+  const database = await createThrowawayDatabase('LATIN1')
+  onTestFinished(database.drop)
+  await expect(
+    production.run(['operator.js', 'change-epoch'], {
+      DATABASE_URL: database.url,
+    })
+  ).rejects.toThrow(/LATIN1.*UTF8/)
+})
+
 test('two instances start together on an empty database and share a sign-in', async () => {
   const database = await createThrowawayDatabase()
   onTestFinished(database.drop)

@@ -52,6 +52,10 @@ export function memoryAccounts(outside: Surroundings): AccountStore {
 
     const account: LockedAccount = {
       position: { epoch: outside.epoch(), latest: draft.counter },
+      textBytes: [...draft.rows.values()].reduce(
+        (sum, { json }) => sum + Buffer.byteLength(json),
+        0
+      ),
       read: (ids) => where(({ id }) => ids.includes(id)),
       childrenOf: (ids) => where(({ entryId }) => ids.includes(entryId ?? '')),
       due: async (now, limit) =>

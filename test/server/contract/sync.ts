@@ -109,6 +109,38 @@ export function syncContract(storage) {
     expect((await pull(ana, 500)).changes).toHaveLength(13)
   })
 
+  test('a full account takes edits and deletes but no new rows, until a purge makes room', async () => {
+    const { signUp, wait } = testServer(storage, {
+      allowances: { textBytes: 20_000 },
+    })
+    const [ana, ben] = [await signUp(), await signUp()]
+    const long = made('entries', { body: 'é'.repeat(10_000) })
+    const another = made('entries')
+    const refusals = async (user, ...changes) =>
+      (await push(user, ...changes)).rejected.map(({ reason }) => reason)
+
+    expect(await refusals(ana, long)).toEqual([])
+    expect(await refusals(ana, long, another)).toEqual(['account_full'])
+    expect(await refusals(ben, another)).toEqual([])
+    const longer = edited(long, { body: 'é'.repeat(12_000) })
+    expect(await refusals(ana, longer)).toEqual([])
+    expect(
+      await refusals(ana, edited(longer, { body: 'é'.repeat(13_000) }))
+    ).toEqual(['account_full'])
+    expect(await refusals(ana, edited(longer, { deleted: true }))).toEqual([])
+    await wait(31 * DAY)
+    expect(await refusals(ana, another)).toEqual([])
+  })
+
+  test('a row that is pushed again and again counts once', async () => {
+    const ana = await testServer(storage, {
+      allowances: { textBytes: 4000 },
+    }).signUp()
+    const changes = family()
+    for (let count = 0; count < 5; count++) await push(ana, ...changes)
+    expect((await push(ana, made('entries'))).rejected).toEqual([])
+  })
+
   test('concurrent pushes skip no row for a reader between them', async () => {
     const { ana } = await setUp()
     async function write() {

@@ -24,6 +24,7 @@ export const serverConfigSchema = databaseConfigSchema
     SECRET_KEY: z.string().min(32),
     MEDIA_FOLDER: z.string(),
     MEDIA_QUOTA_MB: count.default(5120),
+    TEXT_QUOTA_MB: count.default(1024),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
@@ -78,6 +79,7 @@ export function settingsFrom(config: z.infer<typeof serverConfigSchema>) {
       signInRequestsAnHour: config.SIGN_IN_REQUESTS_AN_HOUR,
       requestsAMinute: config.REQUESTS_A_MINUTE,
       mediaBytes: config.MEDIA_QUOTA_MB * MEGABYTE,
+      textBytes: config.TEXT_QUOTA_MB * MEGABYTE,
     },
     relyingParty: domain
       ? {

@@ -20,11 +20,16 @@ export interface StoredFile {
 /** One account, which nothing else can write until the work ends. */
 export interface LockedAccount {
   position: SyncPosition
+  /** The size of its rows as JSON, when the work began. */
+  textBytes: number
   /** Rows with these ids, from any table. */
   read(ids: string[]): Promise<StoredRow[]>
   childrenOf(entryIds: string[]): Promise<StoredRow[]>
   due(now: number, limit: number): Promise<StoredRow[]>
-  /** Each row takes the counter's next number, in order. */
+  /**
+   * Each row takes the counter's next number, in order. Read a row before
+   * replacing it, or its old size still counts.
+   */
   write(rows: StoredRow[]): Promise<void>
   /** The size of the audio held for every other recording. */
   bytesBeside(recordingId: string): Promise<number>

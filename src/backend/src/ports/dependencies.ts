@@ -19,6 +19,8 @@ export interface Allowances {
   requestsAMinute: number
   /** For each account. */
   mediaBytes: number
+  /** For each account's synced rows, as JSON. */
+  textBytes: number
 }
 
 /** Everything the server needs from outside itself. Entry points hand it in. */

@@ -21,7 +21,10 @@ export const pushSchema = z.object({
 
 export const pushReplySchema = positionSchema.extend({
   rejected: z.array(
-    z.object({ index: z.int(), reason: z.enum(['invalid', 'no_entry']) })
+    z.object({
+      index: z.int(),
+      reason: z.enum(['invalid', 'no_entry', 'account_full']),
+    })
   ),
 })
 export type PushReply = z.infer<typeof pushReplySchema>

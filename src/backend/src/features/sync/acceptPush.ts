@@ -10,14 +10,20 @@ import {
   type RowChange,
 } from '@voice-do-diary/core/sync'
 import type { LockedAccount, StoredRow } from '../../ports'
+import { hasRoom } from './quota'
 import { purgedRow, storedRow, workingSet } from './storedRows'
 
 /** What to keep of a pushed row, and the conflict copy if that calls for one. */
+interface Resolution {
+  kept: StoredRow
+  copy?: RowChange
+}
+
 function resolve(
   incoming: RowChange,
   held: StoredRow | undefined,
   now: number
-): { kept: StoredRow; copy?: RowChange } {
+): Resolution {
   if (!held) return { kept: storedRow(incoming, now) }
   const { change } = held
 
@@ -40,12 +46,23 @@ function resolve(
   return { kept: storedRow(merged, now, held) }
 }
 
+function resolveUnderPurged(
+  entry: StoredRow,
+  child: RowChange,
+  held: StoredRow | undefined
+): Resolution {
+  const erased = purgeWithEntry(child, entry.change.stamps)
+  const isNews = isLater(erased.stamps.deleted, held?.change.stamps.deleted)
+  return { kept: held && !isNews ? held : purgedRow(erased, entry.change.id) }
+}
+
 const isLive = ({ change }: StoredRow) => change.row?.deleted === false
 
 /** Merges a push, in which null stands for a row that was not valid. */
 export async function acceptPush(
   account: LockedAccount,
   changes: (RowChange | null)[],
+  quotaBytes: number,
   now: number
 ): Promise<PushReply> {
   const ids = changes
@@ -55,10 +72,18 @@ export async function acceptPush(
   const rejected: PushReply['rejected'] = []
   const copies: RowChange[] = []
   const revived: string[] = []
+  const fullness = account.textBytes / quotaBytes
 
-  function accept(change: RowChange) {
+  function accept(index: number, change: RowChange, entry?: StoredRow) {
     const held = rows.get(change.table, change.id)
-    const { kept, copy } = resolve(change, held, now)
+    const { kept, copy } = entry?.purged
+      ? resolveUnderPurged(entry, change, held)
+      : resolve(change, held, now)
+    const after = copy ? [kept.change, copy] : [kept.change]
+    if (!hasRoom(fullness, held?.change, after)) {
+      rejected.push({ index, reason: 'account_full' })
+      return
+    }
     rows.put(kept)
     if (copy) copies.push(copy)
     if (change.table === 'entries' && held && !isLive(held) && isLive(kept))
@@ -66,20 +91,15 @@ export async function acceptPush(
   }
 
   // Entries go first, since each decides what becomes of its children.
-  for (const change of changes) if (change && !parentId(change)) accept(change)
+  for (const [index, change] of changes.entries())
+    if (change && !parentId(change)) accept(index, change)
   for (const [index, change] of changes.entries()) {
     if (!change) rejected.push({ index, reason: 'invalid' })
     const entryId = change && parentId(change)
     if (!entryId) continue
     const entry = rows.get('entries', entryId)
-    if (!entry) rejected.push({ index, reason: 'no_entry' })
-    else if (!entry.purged) accept(change)
-    else {
-      const held = rows.get(change.table, change.id)
-      const erased = purgeWithEntry(change, entry.change.stamps)
-      const isNews = isLater(erased.stamps.deleted, held?.change.stamps.deleted)
-      rows.put(held && !isNews ? held : purgedRow(erased, entryId))
-    }
+    if (entry) accept(index, change, entry)
+    else rejected.push({ index, reason: 'no_entry' })
   }
 
   if (copies.length > 0) {

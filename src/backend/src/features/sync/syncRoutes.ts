@@ -14,7 +14,7 @@ import { acceptPush } from './acceptPush'
 
 export const syncRoutes: FastifyPluginAsyncZod<Dependencies> = async (
   app,
-  { stores: { accounts }, now }
+  { stores: { accounts }, allowances, now }
 ) => {
   app.post(
     '/sync/push',
@@ -30,7 +30,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Dependencies> = async (
     async ({ user, body }) => {
       const changes = body.changes.map(readChange)
       const reply = await accounts.lock(user.id, (account) =>
-        acceptPush(account, changes, now())
+        acceptPush(account, changes, allowances.textBytes, now())
       )
       return reply ?? refuseDeletedAccount()
     }

@@ -25,10 +25,11 @@ export const accountStore = (db: Kysely<Tables>): AccountStore => ({
   // Writers queue on the counter's row, so numbers become visible in order.
   lock: (userId, work) =>
     db.transaction().execute(async (transaction) => {
-      const position = await positionOf(transaction, userId)
+      const standing = await positionOf(transaction, userId)
+        .select(sql<number>`text_bytes::float8`.as('textBytes'))
         .forNoKeyUpdate()
         .executeTakeFirst()
-      return position && work(lockedAccount(transaction, userId, position))
+      return standing && work(lockedAccount(transaction, userId, standing))
     }),
 
   async page(userId, since, cap) {

@@ -6,15 +6,11 @@ import type { Stores } from '../../ports'
 import { accountStore, removalQueue } from './accountStores'
 import { codeStore, counterStore, sessionStore, userStore } from './authStores'
 import * as firstRelease from './migrations/001-first-release'
-import * as syncPasskeysMedia from './migrations/002-sync-passkeys-media'
 import { challengeStore, passkeyStore } from './passkeyStores'
 import { preparing } from './preparing'
 import type { Tables } from './tables'
 
-const MIGRATIONS = {
-  '001-first-release': firstRelease,
-  '002-sync-passkeys-media': syncPasskeysMedia,
-}
+const MIGRATIONS = { '001-first-release': firstRelease }
 
 const storesOn = (db: Kysely<Tables>): Stores => ({
   users: userStore(db),
@@ -39,7 +35,22 @@ const storesOn = (db: Kysely<Tables>): Stores => ({
   },
 })
 
-/** Connects and migrates. Kysely's lock lets several instances start together. */
+/** In any other encoding, one emoji would fail its push and all behind it. */
+const ENCODINGS = ['UTF8', 'SQL_ASCII']
+
+/** Kysely's lock lets several instances start together. */
+async function migrate(db: Kysely<Tables>) {
+  const { encoding } = await db
+    .selectNoFrom(sql<string>`getdatabaseencoding()`.as('encoding'))
+    .executeTakeFirstOrThrow()
+  if (!ENCODINGS.includes(encoding))
+    throw new Error(`The database's encoding is ${encoding}. Create it as UTF8`)
+  const provider = { getMigrations: async () => MIGRATIONS }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error) throw error
+}
+
+/** Connects and migrates. */
 export async function connectPostgres(url: string) {
   const pool = new pg.Pool({
     connectionString: url,
@@ -54,9 +65,9 @@ export async function connectPostgres(url: string) {
     dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin()],
   })
-  const provider = { getMigrations: async () => MIGRATIONS }
-  const { error } = await new Migrator({ db, provider }).migrateToLatest()
-  if (error) {
+  try {
+    await migrate(db)
+  } catch (error) {
     await db.destroy()
     throw error
   }

@@ -5,20 +5,33 @@ import type { LockedAccount, StoredRow } from '../../ports'
 import { PREPARED } from './preparing'
 import { type Tables, toDate, toTime } from './tables'
 
-const toStored = (rows: Selectable<Tables['syncedRows']>[]): StoredRow[] =>
-  rows.map((row) => ({
-    change: JSON.parse(row.change) as Change,
-    entryId: row.entryId,
-    purged: row.purged,
-    deletedAt: toTime(row.deletedAt),
-    dueAt: toTime(row.dueAt),
-  }))
-
 export function lockedAccount(
   db: Transaction<Tables>,
   userId: string,
-  position: SyncPosition
+  { textBytes, ...position }: SyncPosition & { textBytes: number }
 ): LockedAccount {
+  const sizes = new Map<string, number>()
+  /** Gives how much the row has grown since this work last saw it. */
+  function measure({ table, id }: Change, json: string) {
+    const before = sizes.get(table + id) ?? 0
+    const bytes = Buffer.byteLength(json)
+    sizes.set(table + id, bytes)
+    return bytes - before
+  }
+
+  const toStored = (rows: Selectable<Tables['syncedRows']>[]) =>
+    rows.map((row): StoredRow => {
+      const change = JSON.parse(row.change) as Change
+      measure(change, row.change)
+      return {
+        change,
+        entryId: row.entryId,
+        purged: row.purged,
+        deletedAt: toTime(row.deletedAt),
+        dueAt: toTime(row.dueAt),
+      }
+    })
+
   // One probe for each id. Given a plain list, the planner reads the whole
   // account whenever its statistics take that account for a small one.
   async function rowsBy(column: 'id' | 'entryId', ids: string[]) {
@@ -33,6 +46,7 @@ export function lockedAccount(
 
   return {
     position,
+    textBytes,
     read: (ids) => rowsBy('id', ids),
     childrenOf: (ids) => rowsBy('entryId', ids),
     due: (now, limit) =>
@@ -46,13 +60,19 @@ export function lockedAccount(
         .then(toStored),
 
     async write(rows) {
+      let growth = 0
       // JSON holds no raw line break, and joining on one spares escaping an array.
       const changes = rows
-        .map(({ change }) => JSON.stringify(change))
+        .map(({ change }) => {
+          const json = JSON.stringify(change)
+          growth += measure(change, json)
+          return json
+        })
         .join('\n')
       await sql`
         ${PREPARED} WITH counter AS (
-          UPDATE users SET sync_counter = sync_counter + ${rows.length}
+          UPDATE users SET sync_counter = sync_counter + ${rows.length},
+            text_bytes = text_bytes + ${growth}
           WHERE id = ${userId}
           RETURNING id AS user_id, sync_counter - ${rows.length} AS before
         )

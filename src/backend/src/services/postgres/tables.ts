@@ -7,8 +7,9 @@ export interface Tables {
     createdAt: Date
     isPremium: Generated<boolean>
     premiumExpiresAt: Date | null
-    /** A bigint, which pg reads as text. */
+    /** These two are bigints, which pg reads as text. */
     syncCounter: Generated<string>
+    textBytes: Generated<string>
   }
   sessions: { tokenHash: string; userId: string | null; expiresAt: Date }
   signInCodes: {

@@ -81,7 +81,7 @@ async function launch(services) {
 async function afterRestart({ services, session }) {
   if (!session.signal.aborted) await session.close()
   const signIn = await launch(services)
-  const database = await openAccountStorage(services, user.id)
+  const { database } = await openAccountStorage(services, user.id)
   return {
     signedIn: signIn?.user.id === user.id,
     entries: (await database.select('entries', '')).length,
@@ -107,9 +107,67 @@ test("a second account ends the first one's reminders and keeps its data", async
   const phone = await usedPhone(agrees)
   await phone.signIns.accept({
     token: 'other',
-    user: { ...user, id: randomUUID() },
+    user: { ...user, id: randomUUID(), email: 'ben@example.com' },
   })
+  const { services, signIns } = phone
+  const second = await openSession(
+    services,
+    signIns,
+    signIns.state.getState().signIn
+  )
+  expect(await second.database.select('entries', '')).toEqual([])
   expect(await afterRestart(phone)).toEqual(HIDDEN)
+})
+
+test.each([
+  ['the connection is back', ({ online }) => online.setState(true)],
+  ['the next launch', launch],
+])('a token that was given up offline is revoked at %s', async (_, resume) => {
+  const revoked = []
+  let server = offline
+  const { services, session, signIns } = await usedPhone((...request) =>
+    server(...request)
+  )
+  services.online.setState(false)
+  await signOut(session, signIns, 'remove')
+  server = (url, { method, headers }) => {
+    revoked.push(`${method} ${url} ${headers.Authorization}`)
+    return agrees()
+  }
+  await resume(services)
+  await expect
+    .poll(() => revoked)
+    .toEqual(['DELETE http://localhost/auth/session Bearer token'])
+  await expect.poll(() => services.secrets.get('unrevoked')).toBeNull()
+})
+
+test('an account that the server lost keeps its diary on signing in again', async () => {
+  const phone = await usedPhone(refuses('signed_out'))
+  const { services, signIns } = phone
+  const anew = { token: 'other', user: { ...user, id: randomUUID() } }
+  await signIns.accept(anew)
+  await phone.session.close()
+  await signIns.forget()
+  await signIns.accept(anew)
+  const session = await openSession(services, signIns, anew)
+  await addDream(session)
+  expect(await session.database.select('entries', '')).toHaveLength(2)
+
+  await signOut(session, signIns, 'remove')
+  expect(await afterRestart({ services, session })).toEqual(ERASED)
+})
+
+test("a phone set up from another's backup does not edit under its id", async () => {
+  const first = await usedPhone(agrees)
+  const services = fakeServices({ flags: first.services.flags })
+  const signIns = createSignInStore(services)
+  const signIn = { token: 'other', user }
+  await signIns.restore()
+  await signIns.accept(signIn)
+  const { database } = await openSession(services, signIns, signIn)
+  expect(database.editor.deviceId).not.toBe(
+    first.session.database.editor.deviceId
+  )
 })
 
 test('a late reply about the user does not undo a sign-out', async () => {

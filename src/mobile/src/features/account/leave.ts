@@ -3,7 +3,7 @@ import { failureCode } from '@/api'
 import type { Database } from '@/db'
 import type { Session, SignInStore } from '@/features/auth'
 
-/** Works offline too: the token cannot be revoked then, but its only copy is gone. */
+/** Works offline too. */
 export async function signOut(
   { api, user }: Session,
   signIns: SignInStore,
@@ -11,7 +11,7 @@ export async function signOut(
 ): Promise<void> {
   await api
     .request('DELETE', '/auth/session', { timeoutMs: 3 * SECOND })
-    .catch(() => null)
+    .catch(() => signIns.revokeLater())
   await (data === 'keep'
     ? signIns.forget()
     : signIns.erase(user.getState().id, 'removed'))

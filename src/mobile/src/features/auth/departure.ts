@@ -4,6 +4,7 @@ import {
   accountFlag,
   audioFolder,
   databaseName,
+  storageIdOf,
 } from './accountStorage'
 
 /** Names an account from when its erasure is decided until it is complete. */
@@ -22,13 +23,15 @@ async function handOverNotifications(
     : flags.remove(NOTIFYING_FLAG))
 }
 
-async function finishErasing({ flags, files, sql }: Services) {
+async function finishErasing(services: Services) {
+  const { flags, files, sql } = services
   const userId = await flags.get(ERASING_FLAG)
   if (!userId) return
-  await sql.remove(databaseName(userId))
-  await files.remove(audioFolder(userId))
-  for (const name of ACCOUNT_FLAGS)
-    await flags.remove(accountFlag(name, userId))
+  const storageId = await storageIdOf(services, userId)
+  await sql.remove(databaseName(storageId))
+  await files.remove(audioFolder(storageId))
+  for (const id of new Set([storageId, userId]))
+    for (const name of ACCOUNT_FLAGS) await flags.remove(accountFlag(name, id))
   await flags.remove(ERASING_FLAG)
 }
 

@@ -4,7 +4,7 @@ import { createStore } from 'zustand'
 import { type Api, createApi } from '@/api'
 import type { Database } from '@/db'
 import { type Observable, requiredContext, type Services } from '@/ports'
-import { audioFolder, openAccountStorage } from './accountStorage'
+import { openAccountStorage } from './accountStorage'
 import type { SignInStore } from './signInStore'
 
 /** One account, open on this phone. */
@@ -25,7 +25,7 @@ export async function openSession(
   signIn: SignIn
 ): Promise<Session> {
   const userId = signIn.user.id
-  const database = await openAccountStorage(services, userId)
+  const { database, audioFolder } = await openAccountStorage(services, userId)
   const lifetime = new AbortController()
   const user = createStore(() => signIn.user)
   let { token } = signIn
@@ -39,7 +39,7 @@ export async function openSession(
     services,
     user,
     database,
-    audioFolder: audioFolder(userId),
+    audioFolder,
     signal: lifetime.signal,
     api: createApi(services.server, {
       token: () => token,

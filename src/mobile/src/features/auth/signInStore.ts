@@ -3,8 +3,14 @@ import type { User } from '@voice-do-diary/core/model'
 import { Mutex } from 'async-mutex'
 import { createStore } from 'zustand'
 import { requiredContext, type Services } from '@/ports'
-import { DEVICE_ID_FLAG, deviceId } from './accountStorage'
+import {
+  accountFlag,
+  DEVICE_ID_FLAG,
+  renewDeviceId,
+  storageIdOf,
+} from './accountStorage'
 import { ERASING_FLAG } from './departure'
+import { createRevocations } from './revocations'
 
 const SIGN_IN_KEY = 'signIn'
 
@@ -22,18 +28,30 @@ interface SignInState {
 const SIGNED_OUT: SignInState = { signIn: null, expired: false, erased: null }
 
 /** Who is signed in, remembered in the keychain so that launch needs no network. */
-export function createSignInStore(
-  services: Pick<Services, 'secrets' | 'flags'>
-) {
+export function createSignInStore(services: Services) {
   const { secrets, flags } = services
   const state = createStore(() => SIGNED_OUT)
   // A late reply about the user must not undo a sign-out that is under way.
   const turns = new Mutex()
+  const revocations = createRevocations(services)
 
   async function remember(signIn: SignIn, expired = false) {
-    await deviceId(services)
     await secrets.set(SIGN_IN_KEY, JSON.stringify(signIn))
     state.setState({ signIn, expired, erased: null })
+  }
+
+  async function accept(signIn: SignIn) {
+    const { id, email } = signIn.user
+    const before = state.getState().signIn?.user
+    // A system backup carries flags to another phone, which then has to sign in.
+    if (!before) await renewDeviceId(services)
+    // The server lost the account and made it anew. The diary here is still its.
+    else if (before.email === email && before.id !== id)
+      await flags.set(
+        accountFlag('storage', id),
+        await storageIdOf(services, before.id)
+      )
+    await remember(signIn)
   }
 
   async function forget(erased: Erasure | null = null) {
@@ -63,10 +81,18 @@ export function createSignInStore(
 
   return {
     state,
-    accept: (signIn: SignIn) => turns.runExclusive(() => remember(signIn)),
+    accept: (signIn: SignIn) => turns.runExclusive(() => accept(signIn)),
     /** Signs out, keeping the account's data hidden until it returns. */
     forget: () => turns.runExclusive(() => forget()),
-    restore: () => turns.runExclusive(restore),
+    async restore() {
+      await turns.runExclusive(restore)
+      void revocations.sendAll()
+    },
+    /** Has the token revoked when the connection returns, or at a later launch. */
+    async revokeLater() {
+      const { signIn } = state.getState()
+      if (signIn) await revocations.add(signIn.token)
+    },
     updateUser: (user: User) =>
       ifSignedIn(user.id, (signIn) =>
         remember({ ...signIn, user }, state.getState().expired)

@@ -4,6 +4,7 @@ import type { Transaction } from '@/db'
 import type { Session } from '@/features/auth'
 import { requiredContext } from '@/ports'
 import { type Draft, draftSchema, isBlank } from './draft'
+import { createSpareCopies } from './spareCopies'
 
 /** Well past the life of the toast that offers Undo. */
 const UNDO_WINDOW = MINUTE
@@ -14,10 +15,22 @@ interface Kept {
 }
 
 /** Drafts change in memory at once, and reach the database right behind. */
-export function createDraftStore({ database, services, signal }: Session) {
+export function createDraftStore({
+  database,
+  services,
+  audioFolder,
+  signal,
+}: Session) {
   const state = createStore<Record<string, Kept>>(() => ({}))
   const unwritten = new Set<string>()
+  const spares = createSpareCopies(services.files, audioFolder)
   const report = (error: unknown) => services.log.failure('keep draft', error)
+
+  async function keepSpare(id: string, failure: unknown) {
+    report(failure)
+    const latest = state.getState()[id]
+    if (latest && !signal.aborted) await spares.put(id, JSON.stringify(latest))
+  }
 
   function keep(kept: Kept) {
     const { id } = kept.draft
@@ -41,6 +54,10 @@ export function createDraftStore({ database, services, signal }: Session) {
           ]
         )
       })
+      .then(
+        () => spares.drop(id),
+        (failure: unknown) => keepSpare(id, failure)
+      )
       .catch(report)
   }
 
@@ -55,6 +72,7 @@ export function createDraftStore({ database, services, signal }: Session) {
     try {
       await database.write(async (transaction) => {
         await write?.(transaction, kept.draft)
+        await spares.drop(id)
         transaction.run('drafts', 'DELETE FROM drafts WHERE id = ?', [id])
       })
     } catch (error) {
@@ -73,11 +91,21 @@ export function createDraftStore({ database, services, signal }: Session) {
     if (kept) keep({ ...kept, discardedAt })
   }
 
+  async function loadSpare(id: string) {
+    const spare = JSON.parse(await spares.read(id)) as Kept
+    if (id in state.getState()) return
+    keep({ ...spare, draft: draftSchema.parse(spare.draft) })
+  }
+
   async function load() {
-    const rows = await database.query<{
-      content: string
-      discardedAt: number | null
-    }>('SELECT content, discardedAt FROM drafts')
+    const [rows, spareIds] = await Promise.all([
+      database.query<{ content: string; discardedAt: number | null }>(
+        'SELECT content, discardedAt FROM drafts'
+      ),
+      spares.list().catch(report),
+    ])
+    // A spare copy is newer than its draft's row, so it goes first.
+    for (const id of spareIds ?? []) await loadSpare(id).catch(report)
     for (const { content, discardedAt } of rows) {
       try {
         const draft = draftSchema.parse(JSON.parse(content))

@@ -127,3 +127,24 @@ test('one unreadable draft hides no other', async () => {
     { transcript: 'Still here' },
   ])
 })
+
+test('a draft that the database refused is there after a kill, until it is saved', async () => {
+  const session = await fakeSession()
+  const { services } = session
+  const draft = { ...draftOf('Still here'), audio }
+  await services.files.append(audio.path, new Uint8Array(3))
+  const write = () => Promise.reject(new Error('The database is locked'))
+  createDraftStore({ ...session, database: { write } }).add(draft)
+  await expect.poll(() => services.files.contents.size).toBe(2)
+
+  async function launch() {
+    const drafts = createDraftStore(await fakeSession(services))
+    await drafts.load()
+    return drafts
+  }
+  const drafts = await launch()
+  expect(unfinishedDrafts(drafts.state.getState())).toEqual([draft])
+  await saveAsEntry(drafts, services.files, draft.id, form(draft))
+  expect((await launch()).state.getState()).toEqual({})
+  expect([...services.files.contents.keys()]).toEqual([audio.path])
+})

@@ -19,9 +19,12 @@ export const soundOf = ({ audio, startedAt }: Draft): Sound | null =>
 const nameOf = ({ id, mediaType, createdAt }: Sound) =>
   `audio/${dayOf(createdAt)}_${audioFileName(id, mediaType)}`
 
-/** Where the audio is in the zip, if it is there. */
-export const zippedAt = ({ absent }: ExportJob, sound: Sound) =>
-  absent.has(sound.id) ? null : nameOf(sound)
+/** Where the audio is in the zip. If it is not there, it is noted as absent. */
+export function zippedAt({ zipped, absent }: ExportJob, sound: Sound) {
+  if (zipped.has(sound.id)) return nameOf(sound)
+  absent.add(sound.id)
+  return null
+}
 
 /** Small files are read a few at once, so that their waits for the disk overlap. */
 function inHandfuls(recordings: Recording[]): Recording[][] {
@@ -39,7 +42,7 @@ function inHandfuls(recordings: Recording[]): Recording[][] {
 }
 
 export async function writeAudio(job: ExportJob): Promise<void> {
-  const { database, files, zip, absent } = job
+  const { database, files, zip, zipped } = job
 
   async function readIfThere(path?: string) {
     if (!path) return null
@@ -51,8 +54,9 @@ export async function writeAudio(job: ExportJob): Promise<void> {
   }
 
   async function add(sound: Sound, bytes?: Uint8Array | null) {
-    if (!bytes) return void absent.add(sound.id)
+    if (!bytes) return
     await zip.addAudio(nameOf(sound), bytes)
+    zipped.add(sound.id)
     job.advance(1, bytes.length)
   }
 

@@ -275,3 +275,20 @@ test.each([
     expect(await files.list('cache')).toEqual([])
   }
 )
+
+test('a recording that arrives during the export is not said to be in the zip', async () => {
+  const entry = await addEntry('note', 'Idea')
+  const early = await addRecording(entry, 'Early')
+  const read = files.read.bind(files)
+  files.read = async (path) => {
+    if (path === early.path) await addRecording(entry, 'Late')
+    return read(path)
+  }
+  const { data, outcome, text } = await exported()
+  expect(data.recordings.map(({ file }) => file).sort()).toEqual([
+    early.file,
+    null,
+  ])
+  expect(outcome.absentRecordings).toBe(1)
+  expect(text('missing-audio.md')).toContain('Idea')
+})

@@ -62,6 +62,7 @@ export async function exportAccount(
     user: user.getState(),
     zip: createZipWriter(files, path, signal),
     project: (id) => projectsById.get(id) ?? INBOX,
+    zipped: new Set(),
     absent: new Set(),
     advance(rows, bytes = 0) {
       done += rows * ROW_WORK_BYTES + bytes

@@ -18,7 +18,9 @@ export interface ExportJob {
   format: Format
   /** Inbox stands in for a project that is gone, as it does in the app. */
   project(id: string): Project
-  /** Ids of recordings whose audio is not here. Copying the audio fills it. */
+  /** Ids of recordings whose audio was copied. A sync can bring others afterwards. */
+  zipped: Set<string>
+  /** Ids of recordings that were written of without their audio. */
   absent: Set<string>
   advance(rows: number, bytes?: number): void
 }

@@ -1,4 +1,6 @@
 import { newEntry } from '@voice-do-diary/core/model'
+import { nextStamp } from '@voice-do-diary/core/sync'
+import { DAY } from '@voice-do-diary/core/time'
 import { v7 as uuid } from 'uuid'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createStore } from 'zustand'
@@ -101,20 +103,36 @@ test('marking the recordings of a deleted entry does not lengthen the wait', asy
 
 test("another device's delete erases nothing while its Undo could be on the way", async () => {
   const { ids, files, launch, sync, run } = await phoneWithNotes(1)
+  const stamp = nextStamp({}, { deviceId: 'tablet', now: Date.now })
   const pullDelete = (table) =>
     run(
       table,
-      `UPDATE ${table} SET deleted = 1, stamps = '{"deleted":"zzzzzzzzz.tablet"}'`
+      `UPDATE ${table} SET deleted = 1, stamps = '{"deleted":"${stamp}"}'`
     )
   await launch()
   await pullDelete('entries')
   await pass(ERASE_AFTER_MS)
   await sync()
   await pullDelete('recordings')
+  await pass(ERASE_AFTER_MS)
+  await sync()
+  await launch()
   await pass(1000)
   await sync()
-  await pass(ERASE_AFTER_MS)
+  await pass(DAY)
+  await launch()
   expect(await files()).toEqual(ids)
+  await sync()
+  expect(await files()).toEqual([])
+})
+
+test('a delete from a device whose clock is years ahead erases the audio with the purge', async () => {
+  const { files, launch, sync, run } = await phoneWithNotes(1)
+  await run(
+    'recordings',
+    `UPDATE recordings SET deleted = 1, sizeBytes = 0, stamps = '{"deleted":"100000000.tablet"}'`
+  )
+  await launch()
   await sync()
   expect(await files()).toEqual([])
 })

@@ -1,14 +1,18 @@
 import {
   deleteStamp,
+  type Editor,
   stampDevice,
   type Stamps,
+  stampTime,
 } from '@voice-do-diary/core/sync'
-import { MINUTE } from '@voice-do-diary/core/time'
+import { DAY, MINUTE } from '@voice-do-diary/core/time'
 import type { Session } from '@/features/auth'
 import type { Observable } from '@/ports'
 
 /** Well past the life of the toast that offers Undo. */
 export const ERASE_AFTER_MS = MINUTE
+/** Another device can lose its connection between a delete and the Undo. */
+const LATE_UNDO = DAY
 const BATCH = 50
 
 /** A row that has been purged has nulls. */
@@ -16,13 +20,15 @@ interface Noted {
   serial: number
   recordingId: string
   localPath: string | null
+  /** 0 once the recording has been purged. */
+  sizeBytes: number | null
   recordingDeleted: number | null
   entryDeleted: number | null
   /** Of the row that carries the delete. */
   stamps: string | null
 }
 
-const NOTED = `SELECT serial, recordingId, localPath,
+const NOTED = `SELECT serial, recordingId, localPath, sizeBytes,
     recordings.deleted AS recordingDeleted, entries.deleted AS entryDeleted,
     CASE WHEN recordings.deleted THEN recordings.stamps ELSE entries.stamps END AS stamps
   FROM deletedAudio
@@ -34,15 +40,17 @@ const NOTED = `SELECT serial, recordingId, localPath,
 /**
  * This phone may hold the only copy, and another device's Undo may still be on
  * its way. So that device's delete counts only once it has reached the
- * recording itself, which notes it anew, and has outlasted one more sync.
+ * recording itself, which notes it anew, and still stands at a sync a day on.
  */
-function verdict(noted: Noted, deviceId: string, justSynced: boolean) {
+function verdict(noted: Noted, editor: Editor, justSynced: boolean) {
   if (!noted.stamps) return 'erase'
   if (!noted.recordingDeleted && !noted.entryDeleted) return 'keep'
-  const deleter = stampDevice(deleteStamp(JSON.parse(noted.stamps) as Stamps))
-  if (deleter === deviceId) return 'erase'
+  const stamp = deleteStamp(JSON.parse(noted.stamps) as Stamps)
+  if (stampDevice(stamp) === editor.deviceId) return 'erase'
   if (!noted.recordingDeleted) return 'keep'
-  return justSynced ? 'erase' : 'wait'
+  const settled =
+    !noted.sizeBytes || stampTime(stamp) + LATE_UNDO <= editor.now()
+  return justSynced && settled ? 'erase' : 'wait'
 }
 
 /**
@@ -75,7 +83,7 @@ export function eraseDeletedAudio(
           run(table, `DELETE FROM ${table} WHERE recordingId = ?`, [
             noted.recordingId,
           ])
-        const fate = verdict(noted, database.editor.deviceId, justSynced)
+        const fate = verdict(noted, database.editor, justSynced)
         try {
           if (fate === 'erase' && noted.localPath) {
             await services.files.remove(noted.localPath)

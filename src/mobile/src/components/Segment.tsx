@@ -44,7 +44,9 @@ export function Segment<T extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.option, largeText && styles.ownWidth]}
           >
-            {chosen && <View style={styles.thumb} />}
+            {chosen && (
+              <View style={[styles.thumb, largeText && styles.wideThumb]} />
+            )}
             {option.icon && !cramped && (
               <Icon name={option.icon} size={16} color={color} />
             )}
@@ -64,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.panel,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', paddingHorizontal: 3 },
   option: {
     flexGrow: 1,
     flexBasis: 0,
@@ -75,7 +77,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
   },
-  ownWidth: { flexBasis: 'auto', paddingHorizontal: 8 },
+  ownWidth: { flexBasis: 'auto', paddingHorizontal: 4 },
   thumb: {
     position: 'absolute',
     top: 3,
@@ -86,4 +88,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: shadow.low,
   },
+  wideThumb: { left: 0, right: 0 },
 }))

@@ -32,21 +32,21 @@ function useHaloStyle(take: Take) {
   }))
 }
 
-export function RecordingControls({
-  take,
-  grip,
-  spot,
-}: {
+interface Props {
   take: Take
   grip: Grip
   spot: MicSpot
-}) {
+  /** The mic is off, and the last words are on their way. */
+  finishing: boolean
+}
+
+export function RecordingControls({ take, grip, spot, finishing }: Props) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { machine } = useCapture()
   const haloStyle = useHaloStyle(take)
   const stop = useRef<View>(null)
-  const tone = grip === 'slidOff' ? 'slate' : 'red'
+  const tone = finishing || grip === 'slidOff' ? 'slate' : 'red'
   const place = [
     styles.mic,
     { left: spot.left, top: spot.top, width: spot.size, height: spot.size },
@@ -95,7 +95,7 @@ export function RecordingControls({
           color={grip === 'slidOff' ? 'red' : 'inkSoft'}
           centered
         >
-          {t(`capture.grips.${grip}`)}
+          {!finishing && t(`capture.grips.${grip}`)}
         </Text>
       </View>
     </>

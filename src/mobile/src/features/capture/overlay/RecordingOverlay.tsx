@@ -69,7 +69,12 @@ export function RecordingOverlay({ phase, grip, take }: Props) {
             />
             <HeardWords take={take} />
           </View>
-          <RecordingControls take={take} grip={grip} spot={spot} />
+          <RecordingControls
+            take={take}
+            grip={grip}
+            spot={spot}
+            finishing={phase === 'finishing'}
+          />
         </>
       )}
     </View>

@@ -23,7 +23,7 @@ export function micSpot(
   const low = pressed && pressed.y - frame.y > frame.height * 0.55
   const size = low
     ? Math.max(SMALL_MIC, Math.min(pressed.width, pressed.height))
-    : LARGE_MIC
+    : Math.min(LARGE_MIC, Math.round(frame.height / 7.5))
   const left =
     (low ? pressed.x - frame.x + pressed.width / 2 : frame.width / 2) - size / 2
   const top =
@@ -31,7 +31,9 @@ export function micSpot(
     size / 2
   const below = top + size + GAP
   const hintTop =
-    below + HINT_HEIGHT + 2 * GAP <= frame.height ? below : top - HINT_HEIGHT
+    below + HINT_HEIGHT + 2 * GAP <= frame.height
+      ? below
+      : top - HINT_HEIGHT - GAP / 2
   const roomRight = frame.width - left - size
   return {
     left,

@@ -76,6 +76,10 @@ const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 48,
     paddingVertical: 8,
+    // Room for the focus ring.
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: radius.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

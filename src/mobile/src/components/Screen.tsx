@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useFocusEffect } from '@react-navigation/native'
 import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react'
 import {
   KeyboardAvoidingView,
@@ -8,6 +9,8 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EDGE, themedStyles } from '@/theme'
+import { ignoreSecondTap } from './DoubleTapGuard'
+import { useScreenFocus } from './keyboardFocus'
 import { ToastOutlet } from './ToastOutlet'
 import { useInheritedKeyboard } from './useInheritedKeyboard'
 
@@ -22,14 +25,20 @@ interface Props extends PropsWithChildren {
 /** How much room a list leaves at its end for the mic and a toast. */
 export const FLOATING_CLEARANCE = 140
 
+// The header takes focus only to start the Tab key there.
+const NO_RING = { outlineWidth: 0, outlineStyle: 'solid' } as const
+
 export function Screen({ header, footer, floating, children }: Props) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const keyboardHeight = useInheritedKeyboard()
+  const [top, onFocus] = useScreenFocus(aboveTabBar)
+  useFocusEffect(ignoreSecondTap)
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      onFocus={onFocus}
       style={[
         styles.screen,
         {
@@ -38,7 +47,9 @@ export function Screen({ header, footer, floating, children }: Props) {
         },
       ]}
     >
-      {header}
+      <View ref={top} tabIndex={-1} style={NO_RING}>
+        {header}
+      </View>
       <View style={styles.body}>
         {children}
         <View style={styles.overlay}>

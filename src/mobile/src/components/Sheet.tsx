@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useLayoutEffect } from 'react'
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Keyboard,
@@ -12,26 +12,42 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useReducedMotion } from 'react-native-reanimated'
 import { EDGE, radius, themedStyles } from '@/theme'
+import { DoubleTapGuard, ignoreSecondTap } from './DoubleTapGuard'
 import { IconButton } from './IconButton'
+import { useReturnFocus } from './keyboardFocus'
 import { Text } from './Text'
 
 export interface SheetProps extends PropsWithChildren {
   title: string
   message?: string
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactNode
   /** Also called for Android's Back, Escape and a tap outside. */
   onClose: () => void
 }
 
 /** Open while it is rendered. */
-export function Sheet({ title, message, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  message,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const still = useReducedMotion()
   const insets = useSafeAreaInsets()
+  useReturnFocus()
   // A keyboard left open by the screen behind would cover the sheet.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss()
   }, [])
+  // A new title is a new question, with other buttons.
+  useLayoutEffect(() => {
+    ignoreSecondTap()
+    return ignoreSecondTap
+  }, [title])
   return (
     <Modal
       animationType={still ? 'none' : 'fade'}
@@ -42,41 +58,44 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
       onRequestClose={onClose}
     >
       <View style={styles.scrim}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + EDGE }]}
-        >
-          <View onAccessibilityEscape={onClose} style={styles.sheet}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              bounces={false}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + EDGE },
-              ]}
+        <DoubleTapGuard>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.frame, { paddingTop: insets.top + EDGE }]}
+          >
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.sheet, { paddingBottom: insets.bottom }]}
             >
-              <View style={styles.heading}>
-                <Text role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </Text>
-                {!!message && <Text color="inkSoft">{message}</Text>}
-              </View>
-              {children}
-              <IconButton
-                icon="x"
-                label={t('common.close')}
-                onPress={onClose}
-                style={styles.close}
-              />
-            </ScrollView>
-          </View>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </KeyboardAvoidingView>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                bounces={false}
+                contentContainerStyle={styles.content}
+              >
+                <View style={styles.heading}>
+                  <Text role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  {!!message && <Text color="inkSoft">{message}</Text>}
+                </View>
+                {children}
+                <IconButton
+                  icon="x"
+                  label={t('common.close')}
+                  onPress={onClose}
+                  style={styles.close}
+                />
+              </ScrollView>
+              {footer}
+            </View>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </View>
     </Modal>
   )

@@ -1,10 +1,17 @@
 import { useIsFocused } from '@react-navigation/native'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { radius, shadow, themedStyles, TOUCH } from '@/theme'
+import { ignoreSecondTap } from './DoubleTapGuard'
 import { Text } from './Text'
 import { hideToast, useToast } from './toastStore'
 import { Touchable } from './Touchable'
 
+function dismiss() {
+  hideToast()
+  ignoreSecondTap()
+}
+
+/** A tap on the message puts it away, in case it covers something. */
 export function ToastOutlet() {
   const styles = useStyles()
   const focused = useIsFocused()
@@ -14,19 +21,21 @@ export function ToastOutlet() {
     <View role={focused ? 'status' : undefined} style={styles.outlet}>
       {toast && (
         <View style={styles.toast}>
-          <Text
-            variant="secondary"
-            weight="medium"
-            color="onToast"
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={dismiss}
             style={styles.message}
           >
-            {toast.message}
-          </Text>
+            <Text variant="secondary" weight="medium" color="onToast">
+              {toast.message}
+            </Text>
+          </Pressable>
           {action && (
             <Touchable
               style={styles.action}
               onPress={() => {
-                hideToast()
+                dismiss()
                 action.onPress()
               }}
             >
@@ -53,6 +62,11 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: shadow.floating,
   },
-  message: { flex: 1, padding: 10 },
+  message: {
+    flex: 1,
+    alignSelf: 'stretch',
+    padding: 10,
+    justifyContent: 'center',
+  },
   action: { minHeight: TOUCH, paddingHorizontal: 10, justifyContent: 'center' },
 }))

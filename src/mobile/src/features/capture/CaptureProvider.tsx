@@ -6,6 +6,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { DoubleTapGuard } from '@/components'
 import { useSession } from '@/features/auth'
 import { createDraftStore, DraftsContext } from '@/features/drafts'
 import { stopPlayback } from '@/features/recordings'
@@ -33,6 +34,10 @@ export function CaptureProvider({
 
   useEffect(() => void drafts.load(), [drafts])
   useEffect(() => machine.watch(), [machine])
+  // Stop and Cancel hand the keyboard back to the mic that was pressed.
+  useEffect(() => {
+    if (covered) return () => capture.pressed.getState().view?.focus()
+  }, [capture, covered])
   useEffect(
     () => machine.state.subscribe(() => stopPlayback(session.services)),
     [machine, session]
@@ -47,7 +52,7 @@ export function CaptureProvider({
           {...{ inert: covered }}
           style={styles.app}
         >
-          {children}
+          <DoubleTapGuard>{children}</DoubleTapGuard>
         </View>
         {'take' in state && (
           <RecordingOverlay key={state.take.draftId} {...state} />

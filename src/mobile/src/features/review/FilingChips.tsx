@@ -38,35 +38,31 @@ export function FilingChips({ form, repeats, onChange }: Props) {
   return (
     <>
       <ChipRow>
-        {isTask && !deadline && (
+        {isTask && (
           <Chip
             icon="calendar"
             label={t('entries.deadline')}
             onPress={() => setSheet('deadline')}
+            {...(deadline && {
+              tone: 'brand',
+              label: deadline,
+              'aria-label': `${t('entries.deadline')}: ${deadline}`,
+              remove: {
+                label: t('entries.removeDeadline'),
+                onPress: () => onChange({ deadline: null }),
+              },
+            })}
           />
         )}
         {isTask && !!deadline && (
-          <>
-            <Chip
-              icon="calendar"
-              tone="brand"
-              label={deadline}
-              aria-label={`${t('entries.deadline')}: ${deadline}`}
-              onPress={() => setSheet('deadline')}
-              remove={{
-                label: t('entries.removeDeadline'),
-                onPress: () => onChange({ deadline: null }),
-              }}
-            />
-            <Chip
-              {...(form.reminderOffsetMin === null
-                ? { icon: 'bell-off' }
-                : { icon: 'bell', tone: 'brand' })}
-              label={reminder}
-              aria-label={`${t('entries.reminder')}: ${reminder}`}
-              onPress={() => setSheet('reminder')}
-            />
-          </>
+          <Chip
+            {...(form.reminderOffsetMin === null
+              ? { icon: 'bell-off' }
+              : { icon: 'bell', tone: 'brand' })}
+            label={reminder}
+            aria-label={`${t('entries.reminder')}: ${reminder}`}
+            onPress={() => setSheet('reminder')}
+          />
         )}
         <Chip
           leading={<ProjectMark project={project} />}

@@ -18,9 +18,10 @@ test('Acceptance 5: offline and on Auto, "I dreamt I was flying" is saved under 
   await phone.say('I dreamt I was flying')
   await phone.save()
   await phone.openTab('Journal')
-  await expect(phone.text('No diary entries yet')).toBeVisible()
-  await phone.radio('Dreams').click()
+  await expect(phone.radio('Dreams')).toBeChecked()
   await expect(phone.button(/I dreamt I was flying/)).toBeVisible()
+  await phone.radio('Diary').click()
+  await expect(phone.text('No diary entries yet')).toBeVisible()
 })
 
 test('an entry made at 07:10 in Shanghai on 20 January stays there in Los Angeles', async ({

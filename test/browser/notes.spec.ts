@@ -57,7 +57,7 @@ test('search marks matches as they are typed, and finds thoughts filed elsewhere
   await expect(search).toBeFocused()
 })
 
-test('results follow an edit made by keyboard alone, a delete, its Undo and a note from another tab', async ({
+test('results follow an edit made by keyboard alone, a delete, its Undo and a task from another tab', async ({
   phone,
   page,
 }) => {
@@ -77,11 +77,16 @@ test('results follow an edit made by keyboard alone, a delete, its Undo and a no
   await expectListed(page).toEqual(['1 note', 'Bakery'])
 
   await phone.openTab('Capture')
-  await phone.radio('Note').click()
-  await phone.type('Rye keeps well')
+  await phone.radio('Task').click()
+  await phone.type('Slice the rye')
   await phone.save()
   await phone.openTab('Notes')
-  await expectListed(page).toEqual(['2 notes', 'Rye keeps well', 'Bakery'])
+  await expectListed(page).toEqual([
+    '1 note',
+    'Bakery',
+    '1 task',
+    'Slice the rye',
+  ])
 })
 
 test('a long list scrolls to its last note, and a search starts from the top', async ({

@@ -1,20 +1,19 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton, Screen } from '@/components'
 import { FloatingCapture } from '@/features/capture'
 import {
   DiaryList,
   DreamList,
-  type JournalKind,
   JournalSegment,
   useFoldingSearch,
+  useJournalKind,
 } from '@/features/journal'
 import { SearchField } from '@/features/search'
 import { TabHeader } from './TabHeader'
 
 export function JournalScreen() {
   const { t } = useTranslation()
-  const [kind, setKind] = useState<JournalKind>('diary')
+  const [kind, setKind] = useJournalKind()
   const [query, setQuery] = useFoldingSearch()
   const searching = query !== null
   const List = kind === 'diary' ? DiaryList : DreamList

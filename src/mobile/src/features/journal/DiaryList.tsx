@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { EmptyState, KIND_EMBLEMS } from '@/components'
+import { useSaveCount } from '@/features/review'
 import { SearchableList } from '@/features/search'
 import { useJournal } from './useJournal'
 
@@ -10,6 +11,7 @@ export function DiaryList({ query }: { query: string }) {
       kind="diary"
       query={query}
       list={useJournal('diary')}
+      filter={String(useSaveCount('diary'))}
       empty={
         <EmptyState
           {...KIND_EMBLEMS.diary}

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, KIND_EMBLEMS } from '@/components'
 import { useDreamTags } from '@/features/entries'
+import { useAfterSave, useSaveCount } from '@/features/review'
 import { SearchableList } from '@/features/search'
 import { DreamFilters } from './DreamFilters'
 import type { DreamFilter } from './journalPages'
@@ -11,6 +12,8 @@ export function DreamList({ query }: { query: string }) {
   const { t } = useTranslation()
   const tags = useDreamTags()
   const [filter, setFilter] = useState<DreamFilter>({})
+  const saves = useSaveCount('dream')
+  useAfterSave((kind) => kind === 'dream' && setFilter({}))
   const { lucid, tag } = filter
   // A tag goes with its last dream, and leaves no chip to switch it off by.
   if (tag && !tags.some((known) => known.tag === tag)) setFilter({ lucid })
@@ -28,7 +31,7 @@ export function DreamList({ query }: { query: string }) {
         kind="dream"
         query={query}
         list={dreams}
-        filter={JSON.stringify(filter)}
+        filter={JSON.stringify([filter, saves])}
         empty={
           lucid ? (
             <EmptyState

@@ -1,5 +1,5 @@
 export * from './DiaryList'
 export * from './DreamList'
 export * from './JournalSegment'
-export type { JournalKind } from './journalPages'
 export * from './useFoldingSearch'
+export * from './useJournalKind'

@@ -1,11 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
+import { useAfterSave } from '@/features/review'
+import { inJournal } from './useJournalKind'
 
 /** The query of a search field that is put away (null) until it is asked for. */
 export function useFoldingSearch() {
   const [query, setQuery] = useState<string | null>(null)
   const open = query !== null
+  useAfterSave((kind) => inJournal(kind) && setQuery(null))
   useFocusEffect(
     useCallback(() => {
       if (!open || Platform.OS !== 'android') return

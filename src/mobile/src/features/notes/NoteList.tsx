@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState, KIND_EMBLEMS } from '@/components'
 import { usePagedQuery } from '@/db/paging'
 import { readSummaries, SUMMARY_TABLES } from '@/features/entries'
+import { useSaveCount } from '@/features/review'
 import { type ListItem, SearchableList } from '@/features/search'
 import { newestNotes } from './newestNotes'
 
@@ -20,6 +21,7 @@ export function NoteList({ query }: { query: string }) {
       kind="note"
       query={query}
       list={notes}
+      filter={String(useSaveCount('note'))}
       empty={
         <EmptyState
           {...KIND_EMBLEMS.note}

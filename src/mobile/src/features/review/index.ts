@@ -1,1 +1,2 @@
+export { lastSavedKind, useAfterSave, useSaveCount } from './lastSaved'
 export * from './Review'

@@ -16,6 +16,7 @@ import {
 import { projectOf, useProjects } from '@/features/projects'
 import { useFormat } from '@/i18n'
 import { useServices } from '@/ports'
+import { lastSaved } from './lastSaved'
 import { useSmartAnswer } from './useSmartAnswer'
 
 /** Holds on to the draft's last state, so Review stays drawn while it is saved. */
@@ -57,6 +58,16 @@ export function useReview(draft: Draft) {
     title: sorted.title || (draft.audio ? untitled : ''),
   })
 
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const left = drafts.find(id)
+        if (!leaving.current && left && !isBlank(left))
+          showToast(t('review.kept'))
+      }),
+    [navigation, drafts, id, t]
+  )
+
   async function save() {
     if (leaving.current) return
     if (!fitsLimits(draft, form)) return showToast(t('review.tooLong'))
@@ -68,6 +79,7 @@ export function useReview(draft: Draft) {
     if (!leaving.current) return
     haptics.play('success')
     if (navigation.isFocused()) navigation.goBack()
+    lastSaved.setState({ kind: form.kind })
     showToast(
       t(`review.saved.${form.kind}`, {
         project: projectOf(projects, form.projectId).name,

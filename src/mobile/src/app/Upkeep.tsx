@@ -1,4 +1,4 @@
-import { useDeletedAudioUpkeep } from '@/features/detail'
+import { useDeletedAudioUpkeep, useUnsavedEditUpkeep } from '@/features/detail'
 import { useFocusUpkeep } from '@/features/focus'
 import { useReminderUpkeep } from '@/features/reminders'
 import { useSearchUpkeep } from '@/features/search'
@@ -9,5 +9,6 @@ export function Upkeep() {
   useFocusUpkeep()
   useSearchUpkeep()
   useDeletedAudioUpkeep()
+  useUnsavedEditUpkeep()
   return null
 }

@@ -57,6 +57,12 @@ body > div:has([aria-modal]) {
   contain: strict;
 }
 
+/* As on a phone, a covered screen keeps its layout, so its lists keep their place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .notice {
   margin: auto;
   padding: 32px;

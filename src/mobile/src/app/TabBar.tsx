@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Icon, type IconName, Text, Touchable } from '@/components'
 import type { TabRoutes } from '@/navigation'
 import { radius, themedStyles } from '@/theme'
+import { usePreloadedTabs } from './usePreloadedTabs'
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Capture: 'mic',
@@ -16,6 +17,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  usePreloadedTabs(navigation)
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {

@@ -1,11 +1,9 @@
-import { useIsFocused } from '@react-navigation/native'
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list'
-import { Activity, useDeferredValue, useEffect, useRef, useState } from 'react'
-import { Platform } from 'react-native'
+import { useDeferredValue, useEffect, useRef } from 'react'
 import type { Scope } from './taskClauses'
 
 type Props<T> = FlashListProps<T> & { scope: Scope }
@@ -15,21 +13,7 @@ const BY_OFFSET = { disabled: true }
 const IN_FEW_PASSES = { initialDrawBatchSize: 16 }
 
 /** A paged list that keeps its place until another project is chosen. */
-export function ScopedList<T>(props: Props<T>) {
-  // A browser gives a covered screen no size. A list that measured that would lose its place.
-  const covered = !useIsFocused() && Platform.OS === 'web'
-  // A paused FlashList fails if it loses rows, so changes wait until it has resumed.
-  const waking = useDeferredValue(covered)
-  const [data, setData] = useState(props.data)
-  if (!covered && !waking && data !== props.data) setData(props.data)
-  return (
-    <Activity mode={covered ? 'hidden' : 'visible'}>
-      <List {...props} data={data} />
-    </Activity>
-  )
-}
-
-function List<T>({ scope, ...props }: Props<T>) {
+export function ScopedList<T>({ scope, ...props }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null)
   // The first frame draws only the rows in view.
   const drawDistance = useDeferredValue(150, 0)

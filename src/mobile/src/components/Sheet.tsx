@@ -114,7 +114,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.canvas,
   },
-  content: { paddingHorizontal: EDGE, paddingTop: 20, gap: 10 },
+  content: { padding: EDGE, paddingTop: 20, gap: 10 },
   heading: { gap: 6, marginBottom: 6 },
   title: { marginRight: 36 },
   close: { position: 'absolute', top: 12, right: 6 },

@@ -1,4 +1,4 @@
-export const SAMPLE_RATE = 8000
+const SAMPLE_RATE = 8000
 const BYTES_A_SAMPLE = 2
 /** Players read a WAV that claims this length to its real end. */
 const OPEN_ENDED = 0x7fff_0000

@@ -8,7 +8,7 @@ import { previewConfig } from '../../dev/preview/viteConfig'
 import { createThrowawayDatabase } from '../../dev/server/postgresServer'
 import { startDevServer } from '../../dev/server/startDevServer'
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1')
   await once(probe, 'listening')
   const { port } = probe.address()

@@ -14,7 +14,7 @@ export type NameProblem =
 const comparable = (name: string) => foldText(name).replace(/\s/g, '')
 
 /** Names that differ only by case, spaces or accents are the same name. */
-export function nameProblem(
+function nameProblem(
   typed: string,
   others: Project[]
 ): NameProblem | undefined {

@@ -46,17 +46,19 @@ export function CaptureProvider({
   return (
     <DraftsContext value={drafts}>
       <CaptureContext value={capture}>
-        <View
-          collapsable={false}
-          aria-hidden={covered}
-          {...{ inert: covered }}
-          style={styles.app}
-        >
-          <DoubleTapGuard>{children}</DoubleTapGuard>
-        </View>
-        {'take' in state && (
-          <RecordingOverlay key={state.take.draftId} {...state} />
-        )}
+        <DoubleTapGuard>
+          <View
+            collapsable={false}
+            aria-hidden={covered}
+            {...{ inert: covered }}
+            style={styles.app}
+          >
+            {children}
+          </View>
+          {'take' in state && (
+            <RecordingOverlay key={state.take.draftId} {...state} />
+          )}
+        </DoubleTapGuard>
       </CaptureContext>
     </DraftsContext>
   )

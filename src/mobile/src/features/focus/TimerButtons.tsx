@@ -6,7 +6,13 @@ import {
 } from '@voice-do-diary/core/focus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button, hideToast, useAttempt, useUndoable } from '@/components'
+import {
+  Button,
+  hideToast,
+  ignoreSecondTap,
+  useAttempt,
+  useUndoable,
+} from '@/components'
 import { useDatabase } from '@/db'
 import { useServices } from '@/ports'
 import { useTheme } from '@/theme'
@@ -24,6 +30,7 @@ export function TimerButtons({ timer }: { timer: FocusTimer }) {
 
   function startOrPause() {
     haptics.play('light')
+    ignoreSecondTap()
     // A skip cannot be undone once the user has moved on from it.
     hideToast()
     void attempt(() =>
@@ -36,6 +43,7 @@ export function TimerButtons({ timer }: { timer: FocusTimer }) {
   function skip() {
     if (!current) return
     haptics.play('light')
+    ignoreSecondTap()
     void undoable(
       t(current.phase === 'work' ? 'focus.workSkipped' : 'focus.breakSkipped'),
       () => actOnPhase(database, current.id, skipPhase)

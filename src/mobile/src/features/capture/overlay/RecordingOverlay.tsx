@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { announce, hideToast } from '@/components'
+import { announce, hideToast, ignoreSecondTap } from '@/components'
 import { EDGE, themedStyles } from '@/theme'
 import { useCapture } from '../context'
 import type { Grip } from '../machine/captureMachine'
@@ -31,6 +31,7 @@ export function RecordingOverlay({ phase, grip, take }: Props) {
     if (frame)
       setSpot(micSpot(frame, pressed.getState().view?.getBoundingClientRect()))
   }, [pressed])
+  useLayoutEffect(() => ignoreSecondTap, [])
 
   useEffect(() => {
     Keyboard.dismiss()

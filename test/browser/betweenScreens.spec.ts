@@ -1,6 +1,9 @@
 import { expect, test } from '../support/fixtures'
 import { centreOf, POINTERS } from '../support/pointers'
 
+const closeSheet = ({ page }) =>
+  page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()
+
 for (const [name, pointerOn] of Object.entries(POINTERS)) {
   test(`a double tap by ${name} does not press what the first tap uncovers`, async ({
     phone,
@@ -33,6 +36,25 @@ for (const [name, pointerOn] of Object.entries(POINTERS)) {
     await doubleTap(phone.button(/^Default entry type/), phone.radio('Dream'))
   })
 }
+
+test('a word typed in a sheet is kept when the sheet is closed', async ({
+  phone,
+}) => {
+  await phone.logIn()
+  await phone.type('I dreamt of a beach')
+  await phone.button('Add a tag').click()
+  await phone.field('Tag').fill('sand')
+  await closeSheet(phone)
+  await expect(phone.button('Remove sand')).toBeVisible()
+  await phone.save()
+
+  await phone.openTab('Tasks')
+  await phone.button('Projects').click()
+  await phone.button('New project').click()
+  await phone.field('Name').fill('Thesis')
+  await closeSheet(phone)
+  await expect(phone.button(/^Thesis/)).toBeVisible()
+})
 
 test('a new entry is never hidden by a search, a filter or the other half of the journal', async ({
   phone,

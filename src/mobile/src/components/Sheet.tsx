@@ -1,4 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react'
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  useLayoutEffect,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Keyboard,
@@ -22,6 +27,7 @@ export interface SheetProps extends PropsWithChildren {
   message?: string
   /** Stays in sight while the rest scrolls. */
   footer?: ReactNode
+  scrollRef?: Ref<ScrollView>
   /** Also called for Android's Back, Escape and a tap outside. */
   onClose: () => void
 }
@@ -31,6 +37,7 @@ export function Sheet({
   title,
   message,
   footer,
+  scrollRef,
   onClose,
   children,
 }: SheetProps) {
@@ -68,6 +75,7 @@ export function Sheet({
               style={[styles.sheet, { paddingBottom: insets.bottom }]}
             >
               <ScrollView
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 bounces={false}
                 contentContainerStyle={styles.content}

@@ -49,7 +49,8 @@ export function useProjectForm(
       saving.reset()
     },
     save,
-    /** Closing keeps changes to a project, unless they have just been refused. */
-    close: project && !problem && !saving.isError ? save : onDone,
+    /** Closing keeps what was typed, unless it has just been refused. */
+    close:
+      (project || name.trim()) && !problem && !saving.isError ? save : onDone,
   }
 }

@@ -9,11 +9,12 @@ import {
   shiftDay,
 } from '@voice-do-diary/core/time'
 import { set } from 'date-fns/set'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { type ScrollView, StyleSheet } from 'react-native'
 import {
   Button,
+  ButtonBar,
   Calendar,
   Chip,
   ChipRow,
@@ -50,12 +51,21 @@ export function DeadlineSheet({ value, onChange, onClose }: Props) {
     return moment && { hours: moment.getHours(), minutes: moment.getMinutes() }
   })
   const [refused, setRefused] = useState(false)
+  const scroller = useRef<ScrollView>(null)
+  useEffect(() => {
+    if (refused) scroller.current?.scrollToEnd({ animated: false })
+  }, [refused])
   const unreadable = !time && typedTime.trim() !== ''
   const picked = time ? deadlineAt(set(dayStart(day ?? today), time)) : day
 
   function finish(deadline: Deadline | null) {
     if (deadline !== value) onChange(deadline)
     onClose()
+  }
+
+  function confirm() {
+    if (unreadable) setRefused(true)
+    else finish(picked)
   }
 
   function enterTime(text: string, meaning = parseTimeOfDay(text)) {
@@ -68,6 +78,24 @@ export function DeadlineSheet({ value, onChange, onClose }: Props) {
     <Sheet
       title={t('entries.deadline')}
       onClose={() => finish(unreadable ? value : picked)}
+      scrollRef={scroller}
+      footer={
+        <ButtonBar>
+          {value && (
+            <Button
+              look="neutral"
+              label={t('entries.noDeadline')}
+              onPress={() => finish(null)}
+              style={styles.clear}
+            />
+          )}
+          <Button
+            label={t('common.done')}
+            onPress={confirm}
+            style={styles.done}
+          />
+        </ButtonBar>
+      }
     >
       <ChipRow>
         {SHORTCUTS.map(([name, days]) => {
@@ -95,7 +123,10 @@ export function DeadlineSheet({ value, onChange, onClose }: Props) {
         error={refused ? t('entries.timeInvalid') : null}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
+        enterKeyHint="done"
+        blurOnSubmit={false}
         onChangeText={(text) => enterTime(text)}
+        onSubmitEditing={confirm}
       />
       <ChipRow>
         {USUAL_HOURS.map((hours) => {
@@ -113,25 +144,11 @@ export function DeadlineSheet({ value, onChange, onClose }: Props) {
           <Chip label={t('entries.anyTime')} onPress={() => enterTime('')} />
         )}
       </ChipRow>
-      <View style={styles.buttons}>
-        {value && (
-          <Button
-            look="neutral"
-            label={t('entries.noDeadline')}
-            onPress={() => finish(null)}
-          />
-        )}
-        <Button
-          label={t('common.done')}
-          onPress={() => (unreadable ? setRefused(true) : finish(picked))}
-          style={styles.done}
-        />
-      </View>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  clear: { flexShrink: 1 },
   done: { flexGrow: 1 },
 })

@@ -20,6 +20,7 @@ interface Props {
   onClose: () => void
 }
 
+/** However it is closed, it keeps the tag that was typed. */
 export function TagSheet({ tags, onChange, onClose }: Props) {
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
@@ -42,7 +43,7 @@ export function TagSheet({ tags, onChange, onClose }: Props) {
     <Sheet
       title={t('journal.addTag')}
       message={t('journal.tagsUsed', { used: tags.length, limit: LIMITS.tags })}
-      onClose={onClose}
+      onClose={() => add(fitsWithin(tag, LIMITS.tagText) ? tag : '')}
     >
       <TextField
         label={t('journal.tag')}

@@ -62,11 +62,11 @@ test("a task's edits save themselves, and outlast a change of type and a restart
   await phone.button('Done').click()
   await pick(phone, /^Reminder/, 'At deadline')
   await pick(phone, /^Project/, 'Personal')
-  await pick(phone, /^Type of entry/, 'Note')
+  await pick(phone, /^Entry type/, 'Note')
   await expect(phone.heading('Note')).toBeVisible()
   await expect(phone.button(/^Deadline/)).toBeHidden()
   await expect(urgent).toBeHidden()
-  await pick(phone, /^Type of entry/, 'Diary')
+  await pick(phone, /^Entry type/, 'Diary')
   await phone.radio('Good').click()
   await phone.field('Title').fill('Send the final budget')
   await phone.button('Back').click()
@@ -81,7 +81,7 @@ test("a task's edits save themselves, and outlast a change of type and a restart
   await phone.button(/^Send the final budget/).click()
   await expect(phone.field('Details')).toHaveValue(/was kil$/)
   await expect(phone.radio('Good')).toBeChecked()
-  await pick(phone, /^Type of entry/, 'Task')
+  await pick(phone, /^Entry type/, 'Task')
   for (const row of [
     'Deadline: Tomorrow',
     'Reminder: At deadline',

@@ -10,7 +10,7 @@ export async function tour(phone, shot) {
     await phone.field('Title').waitFor()
   }
   async function changeType(kind) {
-    await phone.button(/^Type of entry/).click()
+    await phone.button(/^Entry type/).click()
     await phone.radio(kind).click()
   }
 
@@ -34,7 +34,7 @@ export async function tour(phone, shot) {
   await phone.checkbox('Completed').click()
   await phone.button('Play').scrollIntoViewIfNeeded()
   await shot('done')
-  await phone.button(/^Type of entry/).click()
+  await phone.button(/^Entry type/).click()
   await shot('type')
   await phone.button('Close').click()
 

@@ -19,9 +19,11 @@ interface Props extends Content {
 
 export function EntryForm({ editor, entry, items, failed }: Props) {
   const { t } = useTranslation()
-  const { scrollProps, edgeScroll } = useEdgeScroll()
+  const { scrollProps, edgeScroll, scrollTo } = useEdgeScroll()
   const inJournal = isJournal(entry.kind)
-  const memos = <VoiceMemos entryId={entry.id} body={entry.body} />
+  const memos = (
+    <VoiceMemos entryId={entry.id} body={entry.body} onAdded={scrollTo} />
+  )
 
   function removeItem(id: string) {
     const undo = editor.removeItem(id)

@@ -30,6 +30,7 @@ export function useEdgeScroll() {
           frame.current.offset = nativeEvent.contentOffset.y
         },
       },
+      scrollTo: (y: number) => view.current?.scrollTo({ y, animated: false }),
       edgeScroll: {
         offset: () => frame.current.offset,
         follow(pointerY: number) {

@@ -6,19 +6,12 @@ import { Button, Text } from '@/components'
 
 const FOLD_FROM = 280
 const FOLDED_LENGTH = 180
-const REPEATED_LENGTH = 80
 
-interface Props {
-  words: string
-  /** The same words are on the screen already, so fewer are shown at first. */
-  repeated: boolean
-}
-
-export function Transcript({ words, repeated }: Props) {
+export function Transcript({ words }: { words: string }) {
   const { t } = useTranslation()
   const [whole, setWhole] = useState(false)
-  const folds = words.length > (repeated ? REPEATED_LENGTH : FOLD_FROM)
-  const opening = cutText(words, repeated ? REPEATED_LENGTH / 2 : FOLDED_LENGTH)
+  const folds = words.length > FOLD_FROM
+  const opening = cutText(words, FOLDED_LENGTH)
   const shown =
     folds && !whole ? `${opening.replace(/\s+\S{0,20}$/, '')}…` : words
   return (

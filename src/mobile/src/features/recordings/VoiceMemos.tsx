@@ -1,3 +1,5 @@
+import type { Recording } from '@voice-do-diary/core/model'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Card, IconButton, useUndoable } from '@/components'
@@ -9,12 +11,14 @@ import { useRecordings } from './useRecordings'
 
 interface Props {
   entryId: string
-  /** The entry's text, which often began as a transcript. */
+  /** The entry's text. A transcript that says just the same is not repeated. */
   body: string
+  /** Where a memo that was just recorded has been drawn. */
+  onAdded: (top: number) => void
 }
 
 /** An entry's recordings, each with its transcript. */
-export function VoiceMemos({ entryId, body }: Props) {
+export function VoiceMemos({ entryId, body, onAdded }: Props) {
   const { t } = useTranslation()
   const database = useDatabase()
   const undoable = useUndoable()
@@ -28,11 +32,19 @@ export function VoiceMemos({ entryId, body }: Props) {
       return () => setDeleted(id, false)
     })
 
+  const [seenUntil, setSeenUntil] = useState(Date.now)
+  function drawn({ createdAt }: Recording, top: number) {
+    if (createdAt <= seenUntil) return
+    setSeenUntil(createdAt)
+    onAdded(top)
+  }
+
   return useRecordings(entryId)?.map((recording, index) => (
     <Card
       key={recording.id}
       role="group"
       aria-label={t('recordings.memo', { number: index + 1 })}
+      onLayout={({ nativeEvent }) => drawn(recording, nativeEvent.layout.y)}
     >
       <RecordingPlayer recording={recording}>
         <IconButton
@@ -43,10 +55,9 @@ export function VoiceMemos({ entryId, body }: Props) {
           style={styles.delete}
         />
       </RecordingPlayer>
-      <Transcript
-        words={recording.transcript}
-        repeated={recording.transcript === body}
-      />
+      {(!body || recording.transcript !== body) && (
+        <Transcript words={recording.transcript} />
+      )}
       <BackupStatus recording={recording} />
     </Card>
   ))

@@ -17,9 +17,31 @@ function findChromium() {
   return found
 }
 
+const UNWANTED = [
+  // The address bar's own pages cost a second of CPU for every new profile.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // This list replaces Playwright's, which keeps the browser steady and off the network.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+]
+
 export const launchOptions = (args = []) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', ...args],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${UNWANTED.join()}`,
+    ...args,
+  ],
 })
 
 export const PHONE = {

@@ -7,7 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context'
-import { Announcer, ErrorBoundary } from '@/components'
+import { Announcer, DoubleTapGuard, ErrorBoundary } from '@/components'
 import { createSignInStore, SignInContext } from '@/features/auth'
 import { createFormat, createTranslator, FormatContext } from '@/i18n'
 import { type Services, ServicesContext, useObserved } from '@/ports'
@@ -37,7 +37,9 @@ export function App({ services }: { services: Services }) {
                 <QueryClientProvider client={queryClient}>
                   <SignInContext value={signIns}>
                     <ErrorBoundary>
-                      <AccountGate />
+                      <DoubleTapGuard>
+                        <AccountGate />
+                      </DoubleTapGuard>
                     </ErrorBoundary>
                   </SignInContext>
                 </QueryClientProvider>

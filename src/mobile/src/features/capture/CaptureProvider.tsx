@@ -6,7 +6,6 @@ import { type PropsWithChildren, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { DoubleTapGuard } from '@/components'
 import { useSession } from '@/features/auth'
 import { createDraftStore, DraftsContext } from '@/features/drafts'
 import { stopPlayback } from '@/features/recordings'
@@ -46,19 +45,17 @@ export function CaptureProvider({
   return (
     <DraftsContext value={drafts}>
       <CaptureContext value={capture}>
-        <DoubleTapGuard>
-          <View
-            collapsable={false}
-            aria-hidden={covered}
-            {...{ inert: covered }}
-            style={styles.app}
-          >
-            {children}
-          </View>
-          {'take' in state && (
-            <RecordingOverlay key={state.take.draftId} {...state} />
-          )}
-        </DoubleTapGuard>
+        <View
+          collapsable={false}
+          aria-hidden={covered}
+          {...{ inert: covered }}
+          style={styles.app}
+        >
+          {children}
+        </View>
+        {'take' in state && (
+          <RecordingOverlay key={state.take.draftId} {...state} />
+        )}
       </CaptureContext>
     </DraftsContext>
   )

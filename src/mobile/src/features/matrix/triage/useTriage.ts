@@ -1,7 +1,7 @@
 import { placementIn, type Quadrant } from '@voice-do-diary/core/matrix'
 import type { Entry } from '@voice-do-diary/core/model'
 import { useId, useState } from 'react'
-import { type Undo, useAttempt } from '@/components'
+import { ignoreSecondTap, type Undo, useAttempt } from '@/components'
 import { useDatabase, useLiveQuery } from '@/db'
 import { changeEntry, completion, readSummaries } from '@/features/entries'
 import {
@@ -47,6 +47,7 @@ export function useTriage(scope: Scope) {
   async function answer(patch?: Partial<Entry>) {
     // Until the next task shows, a second tap has nothing to answer.
     if (!turn?.task || turn.position !== steps.length + 1) return
+    ignoreSecondTap()
     haptics.play(patch ? 'medium' : 'light')
     const saving = patch && changeEntry(database, turn.task.id, patch)
     const step = { task: turn.task, saving }

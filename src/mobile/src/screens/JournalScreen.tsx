@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { IconButton, Screen } from '@/components'
 import { FloatingCapture } from '@/features/capture'
 import {
-  DiaryList,
-  DreamList,
+  JournalList,
   JournalSegment,
   useFoldingSearch,
   useJournalKind,
@@ -16,7 +15,6 @@ export function JournalScreen() {
   const [kind, setKind] = useJournalKind()
   const [query, setQuery] = useFoldingSearch()
   const searching = query !== null
-  const List = kind === 'diary' ? DiaryList : DreamList
   return (
     <Screen
       header={
@@ -42,7 +40,7 @@ export function JournalScreen() {
       ) : (
         <JournalSegment value={kind} onChange={setKind} />
       )}
-      <List query={query ?? ''} />
+      <JournalList kind={kind} query={query ?? ''} />
     </Screen>
   )
 }

@@ -1,5 +1,4 @@
-export * from './DiaryList'
-export * from './DreamList'
+export * from './JournalList'
 export * from './JournalSegment'
 export * from './useFoldingSearch'
 export * from './useJournalKind'

@@ -5,22 +5,33 @@ import { useDreamTags } from '@/features/entries'
 import { useAfterSave, useSaveCount } from '@/features/review'
 import { SearchableList } from '@/features/search'
 import { DreamFilters } from './DreamFilters'
-import type { DreamFilter } from './journalPages'
+import type { DreamFilter, JournalKind } from './journalPages'
 import { useJournal } from './useJournal'
 
-export function DreamList({ query }: { query: string }) {
+/** One list serves both kinds, with each read ahead, so that switching is immediate. */
+export function JournalList({
+  kind,
+  query,
+}: {
+  kind: JournalKind
+  query: string
+}) {
   const { t } = useTranslation()
   const tags = useDreamTags()
   const [filter, setFilter] = useState<DreamFilter>({})
-  const saves = useSaveCount('dream')
-  useAfterSave((kind) => kind === 'dream' && setFilter({}))
+  const saves = useSaveCount(kind)
+  useAfterSave((saved) => saved === 'dream' && setFilter({}))
   const { lucid, tag } = filter
   // A tag goes with its last dream, and leaves no chip to switch it off by.
   if (tag && !tags.some((known) => known.tag === tag)) setFilter({ lucid })
 
   const filtered = Boolean(lucid || tag)
   const dreams = useJournal('dream', filtered ? filter : undefined)
-  const filterable = !query.trim() && (filtered || !!dreams.rows?.length)
+  const diary = useJournal('diary')
+  const dreaming = kind === 'dream'
+  const nothingYet = dreaming ? 'noDreams' : 'noDiary'
+  const filterable =
+    dreaming && !query.trim() && (filtered || !!dreams.rows?.length)
 
   return (
     <>
@@ -28,12 +39,12 @@ export function DreamList({ query }: { query: string }) {
         <DreamFilters tags={tags} value={filter} onChange={setFilter} />
       )}
       <SearchableList
-        kind="dream"
+        kind={kind}
         query={query}
-        list={dreams}
-        filter={JSON.stringify([filter, saves])}
+        list={dreaming ? dreams : diary}
+        filter={JSON.stringify([kind, filter, saves])}
         empty={
-          lucid ? (
+          dreaming && lucid ? (
             <EmptyState
               icon="sparkles"
               tone="violet"
@@ -50,9 +61,9 @@ export function DreamList({ query }: { query: string }) {
             />
           ) : (
             <EmptyState
-              {...KIND_EMBLEMS.dream}
-              title={t('journal.noDreams.title')}
-              hint={t('journal.noDreams.hint')}
+              {...KIND_EMBLEMS[kind]}
+              title={t(`journal.${nothingYet}.title`)}
+              hint={t(`journal.${nothingYet}.hint`)}
             />
           )
         }

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native'
 import type { TFunction } from 'i18next'
 import { createStore } from 'zustand'
-import { showToast } from '@/components'
+import { hideToast, showToast } from '@/components'
 import type { Session } from '@/features/auth'
 import { type DraftStore, newDraft, saveAsMemo } from '@/features/drafts'
 import type { Routes } from '@/navigation'
@@ -78,6 +78,7 @@ export function createCapture({
     })),
     finish,
     type(target) {
+      hideToast()
       const draft = newDraft(target, locale.timeZone())
       drafts.add(draft)
       navigation.navigate('Review', { draftId: draft.id })

@@ -53,6 +53,7 @@ export function previewConfig({
   port,
   production,
 }: Options): InlineConfig {
+  const rolldownOptions = { checks: { bundlerTimings: false } }
   const listening = {
     host: '127.0.0.1',
     port,
@@ -85,11 +86,11 @@ export function previewConfig({
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: { resolve: { extensions }, plugins: [worklets()] },
     },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions },
     build: {
       chunkSizeWarningLimit: 4000,
       reportCompressedSize: false,
-      rolldownOptions: { checks: { bundlerTimings: false } },
+      rolldownOptions,
     },
     server: listening,
     preview: listening,

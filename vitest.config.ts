@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test,scripts}/**/*.test.ts'],
     env: { TZ: 'Europe/London' },
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -188,7 +188,7 @@ for (const [name, pointerOn] of Object.entries(POINTERS)) {
 
     const { y: footer } = await phone.button('Add voice memo').boundingBox()
     await pointer.down(third)
-    await pointer.move({ x: third.x, y: footer })
+    await pointer.move({ x: third.x, y: footer - 40 })
     await expect(phone.field('Item 23')).toBeInViewport({ ratio: 1 })
     await pointer.up()
     await expect(phone.field('Item 23')).toHaveValue('Step 1')

@@ -101,6 +101,7 @@ test('a long list scrolls to its last note, and a search starts from the top', a
      SELECT printf('00000000-0000-7000-8000-%012d', n), 'note', id, 'open', 0, 0, 0,
        0, '[]', '1970-01-01', 0, n, 'Note ' || n || '.', '' FROM numbers, projects`
   )
+  await phone.restart()
   await phone.openTab('Notes')
   await expect(phone.text('Note 150.')).toBeInViewport()
   const finger = await touch(page)

@@ -8,8 +8,9 @@ export async function tour(phone, shot) {
   await shot('no-dreams')
 
   await phone.logIn('free')
+  await phone.set({ offline: true })
   await phone.sql(
-    "UPDATE entries SET title = ?, tags = ? WHERE title LIKE 'The exam%'",
+    "UPDATE entries SET title = ?, tags = ?, dirty = 1 WHERE title LIKE 'The exam%'",
     [
       'The exam on the night train to the coast, where every teacher I ever had was waiting in a different carriage with a form',
       JSON.stringify(
@@ -19,6 +20,7 @@ export async function tour(phone, shot) {
       ),
     ]
   )
+  await phone.restart()
   await phone.page.reload()
   await phone.openTab('Journal')
   await phone.heading('Yesterday').waitFor()

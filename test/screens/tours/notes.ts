@@ -6,13 +6,14 @@ export async function tour(phone, shot) {
   await shot('empty')
 
   await phone.logIn('free')
+  await phone.set({ offline: true })
   await phone.sql(
-    "UPDATE entries SET title = ?, conflictOf = id WHERE title LIKE 'Lecture%'",
+    "UPDATE entries SET title = ?, conflictOf = id, dirty = 1 WHERE title LIKE 'Lecture%'",
     [
       'Lecture 7: what sleep does for memory, why cramming through the night fails, and which chapters to read before Thursday.',
     ]
   )
-  await phone.set({ offline: true })
+  await phone.restart()
   await phone.openTab('Notes')
   await phone.text('Conflict copy').waitFor()
   await shot('list-offline')

@@ -4,7 +4,7 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list'
 import type { Project } from '@voice-do-diary/core/model'
-import { memo, useCallback, useEffect, useRef } from 'react'
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { FLOATING_CLEARANCE, SectionLabel, useNow } from '@/components'
@@ -40,6 +40,9 @@ export const EntryList = memo(function EntryList({
       list.current.scrollToTop({ animated: false })
   }, [subject])
 
+  // A new subject's first frame draws only the rows in view.
+  const drawDistance = useDeferredValue(subject) === subject ? 250 : 0
+
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
       item.type === 'entry' ? (
@@ -61,6 +64,7 @@ export const EntryList = memo(function EntryList({
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
+      drawDistance={drawDistance}
       getItemType={shapeOf}
       onEndReached={onEndReached}
       // Each page takes longer to read than the last, so it is asked for sooner.

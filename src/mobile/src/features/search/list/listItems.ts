@@ -22,5 +22,6 @@ export function keyOf(item: ListItem): string {
 
 /** Rows of one shape are recycled into each other. */
 export function shapeOf(item: ListItem): string {
-  return item.type === 'entry' ? item.entry.kind : 'heading'
+  if (item.type !== 'entry') return 'heading'
+  return item.entry.kind === 'note' ? 'plain' : 'withTile'
 }

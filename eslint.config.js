@@ -109,6 +109,19 @@ export default defineConfig(
   },
   { files: ['src/{core,mobile}/src/**'], rules: { 'no-console': 'error' } },
   {
+    files: ['src/mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside Text is an error on a phone.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/core/**'],
     ignores: ['**/*.test.*'],
     rules: {

@@ -54,7 +54,6 @@ export function PanelHeading({ scope, quadrant, count, onPress }: Props) {
         </Touchable>
       </View>
       <View style={styles.meaning}>
-        {' '}
         <Text variant="badge" weight="regular" color={tone}>
           {meaning}
         </Text>
